@@ -1,0 +1,179 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseDocument } from 'yaml';
+import { z } from 'zod';
+import { CHOICE_LETTERS, getDomainSection, getSubskillDomain, type Section, type Subskill } from '../../src/domain/bank/taxonomy';
+import type { BankContent, Flashcard, ModuleForm, Question } from '../../src/domain/bank/types';
+import { FORM_TIME_LIMITS_SEC } from './blueprint';
+import { formatFinding, NO_ID, type Finding } from './lint/finding';
+import { flashcardFileSchema, formFileSchema, questionFileSchema, sourceQuestionSchema, type SourceQuestion } from './sourceSchema';
+
+/** Relative to the repository root, which is the working directory of npm scripts. */
+export const CONTENT_DIRECTORY = 'content';
+
+export interface QuestionFile {
+  path: string;
+  subskill: Subskill;
+  questions: SourceQuestion[];
+}
+
+/** `data` holds the part of the file that is valid, and is undefined if no part is. */
+export interface ParseResult<Data> {
+  data: Data | undefined;
+  findings: Finding[];
+}
+
+const identifiedItemSchema = z.object({ id: z.string() });
+const questionFileHeaderSchema = questionFileSchema.extend({ questions: z.array(z.unknown()) });
+
+/** Returns the id of the innermost item on `issuePath` that has one. */
+function findItemId(input: unknown, issuePath: readonly PropertyKey[]): string | undefined {
+  const [key, ...remainingPath] = issuePath;
+  const childId =
+    key !== undefined && typeof input === 'object' && input !== null
+      ? findItemId(Reflect.get(input, key), remainingPath)
+      : undefined;
+  return childId ?? identifiedItemSchema.safeParse(input).data?.id;
+}
+
+function validateInput<Data>(path: string, input: unknown, schema: z.ZodType<Data>): ParseResult<Data> {
+  const { data, error } = schema.safeParse(input);
+  const findings = (error?.issues ?? []).map(issue => ({
+    path,
+    id: findItemId(input, issue.path) ?? NO_ID,
+    rule: 'schema',
+    message: [issue.path.join('.'), issue.message].filter(Boolean).join(': '),
+  }));
+  return { data, findings };
+}
+
+export function parseYamlFile<Data>(path: string, schema: z.ZodType<Data>): ParseResult<Data> {
+  const document = parseDocument(readFileSync(path, 'utf8'));
+  if (document.errors.length === 0) {
+    return validateInput(path, document.toJS(), schema);
+  }
+  const findings = document.errors.map(error => ({
+    path,
+    id: NO_ID,
+    rule: 'yaml',
+    message: error.message.replace(/:\n[\s\S]*/, ''),
+  }));
+  return { data: undefined, findings };
+}
+
+/** Returns `data`, or throws an error that lists `findings` if there are any. */
+export function requireValidData<Data>({ data, findings }: ParseResult<Data>): Data {
+  if (data === undefined || findings.length > 0) {
+    throw new Error(findings.map(formatFinding).join('\n'));
+  }
+  return data;
+}
+
+/** Validates each question separately, so that an invalid question does not hide the others. */
+export function parseQuestionFile(path: string): ParseResult<QuestionFile> {
+  const { data: header, findings } = parseYamlFile(path, questionFileHeaderSchema);
+  if (header === undefined) {
+    return { data: undefined, findings };
+  }
+  const results = header.questions.map(input => validateInput(path, input, sourceQuestionSchema));
+  return {
+    data: { path, subskill: header.subskill, questions: results.flatMap(result => result.data ?? []) },
+    findings: results.flatMap(result => result.findings),
+  };
+}
+
+export function loadQuestionFile(path: string): QuestionFile {
+  return requireValidData(parseQuestionFile(path));
+}
+
+function listYamlFiles(directory: string): string[] {
+  if (!existsSync(directory)) {
+    return [];
+  }
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter(name => name.endsWith('.yaml'))
+    .sort()
+    .map(name => join(directory, name));
+}
+
+export function listQuestionFiles(): string[] {
+  return listYamlFiles(join(CONTENT_DIRECTORY, 'questions'));
+}
+
+export function listFlashcardFiles(): string[] {
+  return listYamlFiles(join(CONTENT_DIRECTORY, 'flashcards'));
+}
+
+export function listFormFiles(): string[] {
+  return listYamlFiles(join(CONTENT_DIRECTORY, 'forms'));
+}
+
+export function getFormFilePath(section: Section): string {
+  return join(CONTENT_DIRECTORY, 'forms', `${section.toLowerCase()}.yaml`);
+}
+
+export function getSubskillSection(subskill: Subskill): Section {
+  return getDomainSection(getSubskillDomain(subskill));
+}
+
+/** Returns the letter of the correct choice, or the first of `answers`. */
+export function getCorrectAnswer({ id, choices, answers }: SourceQuestion): string {
+  const correctAnswer = choices ? CHOICE_LETTERS[choices.findIndex(choice => choice.correct)] : answers?.[0];
+  if (correctAnswer === undefined) {
+    throw new Error(`Question "${id}" has no correct choice and no answers`);
+  }
+  return correctAnswer;
+}
+
+export function convertToQuestion(source: SourceQuestion, subskill: Subskill, moduleForms: string[]): Question {
+  const choiceFigures = source.choices?.flatMap(choice => choice.figure ?? []);
+  return {
+    id: source.id,
+    section: getSubskillSection(subskill),
+    domain: getSubskillDomain(subskill),
+    subskill,
+    difficulty: source.difficulty,
+    passage: source.passage,
+    stem: source.stem,
+    figure: source.figure,
+    format: source.choices ? 'mcq' : 'spr',
+    choices: source.choices?.map(choice => choice.text ?? ''),
+    choiceFigures: choiceFigures?.length ? choiceFigures : undefined,
+    choiceRationales: source.choices?.map(choice => choice.mistake ?? ''),
+    correctAnswer: getCorrectAnswer(source),
+    acceptedAnswers: source.answers ?? [],
+    rationale: source.rationale,
+    moduleForms,
+  };
+}
+
+export function convertToForms({ section, forms }: z.output<typeof formFileSchema>): ModuleForm[] {
+  return forms.map(form => ({
+    id: form.id,
+    section,
+    stage: form.route === 'none' ? 1 : 2,
+    route: form.route,
+    questionIds: form.questionIds,
+    timeLimitSec: FORM_TIME_LIMITS_SEC[section],
+  }));
+}
+
+export function loadForms(): ModuleForm[] {
+  return listFormFiles().flatMap(path => convertToForms(requireValidData(parseYamlFile(path, formFileSchema))));
+}
+
+export function loadFlashcards(): Flashcard[] {
+  return listFlashcardFiles().flatMap(path => {
+    const { domain, flashcards } = requireValidData(parseYamlFile(path, flashcardFileSchema));
+    return flashcards.map(({ id, front, back }) => ({ id, domain, front, back }));
+  });
+}
+
+export function loadBankContent(): BankContent {
+  const forms = loadForms();
+  const getFormIds = (questionId: string) => forms.filter(form => form.questionIds.includes(questionId)).map(form => form.id);
+  const questions = listQuestionFiles()
+    .map(loadQuestionFile)
+    .flatMap(file => file.questions.map(source => convertToQuestion(source, file.subskill, getFormIds(source.id))));
+  return { questions, forms, flashcards: loadFlashcards() };
+}
