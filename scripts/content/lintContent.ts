@@ -1,8 +1,13 @@
 import { formatFinding } from './lint/finding';
-import { parseQuestionFile, parseYamlFile } from './loadContent';
-import { flashcardFileSchema } from './sourceSchema';
+import { lintFiles } from './lint/lintFiles';
+import { summarizeFile } from './lint/summarizeFile';
+import { listFlashcardFiles, listQuestionFiles } from './loadContent';
+import { runCommand } from './runCommand';
 
-const findings = process.argv.slice(2).flatMap(path => (path.includes('flashcards') ? parseYamlFile(path, flashcardFileSchema) : parseQuestionFile(path)).findings);
-findings.forEach(finding => console.log(formatFinding(finding)));
-console.log('Only the schema was checked. Lint again for the content rules.');
-process.exitCode = findings.length > 0 ? 1 : 0;
+runCommand(async () => {
+  const paths = process.argv.slice(2);
+  const { questionFiles, findings } = await lintFiles(paths.length > 0 ? paths : [...listQuestionFiles(), ...listFlashcardFiles()]);
+  const lines = [...findings.map(formatFinding).sort(), ...questionFiles.map(summarizeFile), `${findings.length} findings`];
+  console.log(lines.join('\n'));
+  process.exitCode = findings.length > 0 ? 1 : 0;
+});

@@ -17,6 +17,13 @@ export interface QuestionFile {
   questions: SourceQuestion[];
 }
 
+/** A source question with the fields that it inherits from its file. */
+export interface LocatedQuestion extends SourceQuestion {
+  path: string;
+  section: Section;
+  subskill: Subskill;
+}
+
 /** `data` holds the part of the file that is valid, and is undefined if no part is. */
 export interface ParseResult<Data> {
   data: Data | undefined;
@@ -114,6 +121,15 @@ export function getFormFilePath(section: Section): string {
 
 export function getSubskillSection(subskill: Subskill): Section {
   return getDomainSection(getSubskillDomain(subskill));
+}
+
+export function locateQuestions({ path, subskill, questions }: QuestionFile): LocatedQuestion[] {
+  const section = getSubskillSection(subskill);
+  return questions.map(question => ({ ...question, path, section, subskill }));
+}
+
+export function loadLocatedQuestions(paths = listQuestionFiles()): LocatedQuestion[] {
+  return paths.map(loadQuestionFile).flatMap(locateQuestions);
 }
 
 /** Returns the letter of the correct choice, or the first of `answers`. */
