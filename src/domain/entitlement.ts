@@ -67,20 +67,25 @@ export function observeTime(
     : record;
 }
 
+/** The time at which an active `record` stops unlocking the app unless the store renews it. */
+export function getLockTimeMs(record: EntitlementRecord): number {
+  if (record.plan === 'lifetime') {
+    return Infinity;
+  }
+  // In billing grace the store reports an active subscription whose expiry is in the past.
+  return (
+    Math.max(record.expiresAt ?? 0, record.lastVerifiedAt) + OFFLINE_GRACE_MS
+  );
+}
+
 export function isUnlocked(
   record: EntitlementRecord | null,
   nowMs: number,
 ): boolean {
-  if (!record?.active) {
-    return false;
-  }
-  if (record.plan === 'lifetime') {
-    return true;
-  }
-  // In billing grace the store reports an active subscription whose expiry is in the past.
-  const activeUntil = Math.max(record.expiresAt ?? 0, record.lastVerifiedAt);
   return (
-    Math.max(nowMs, record.latestObservedAt) < activeUntil + OFFLINE_GRACE_MS
+    record !== null &&
+    record.active &&
+    Math.max(nowMs, record.latestObservedAt) < getLockTimeMs(record)
   );
 }
 

@@ -1,0 +1,36 @@
+import type { Section } from '../bank/taxonomy';
+import type { ModuleForm } from '../bank/types';
+import type { SessionContext } from './sessionContext';
+
+/**
+ * Prefers a form that was never taken, and among those the one with the fewest
+ * seen questions. When all were taken, returns the least recently taken.
+ */
+export function selectForm(
+  section: Section,
+  route: ModuleForm['route'],
+  {
+    forms,
+    formStartTimes,
+    isSeen,
+  }: Pick<SessionContext, 'forms' | 'formStartTimes' | 'isSeen'>,
+): ModuleForm {
+  const [best] = forms
+    .filter(form => form.section === section && form.route === route)
+    .map(form => ({
+      form,
+      startTimeMs: formStartTimes[form.id] ?? 0,
+      seenCount: form.questionIds.filter(isSeen).length,
+    }))
+    .sort(
+      (first, second) =>
+        first.startTimeMs - second.startTimeMs ||
+        first.seenCount - second.seenCount,
+    );
+  if (best === undefined) {
+    throw new Error(
+      `The bank has no form with section ${section} and route ${route}`,
+    );
+  }
+  return best.form;
+}
