@@ -1,0 +1,90 @@
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import {
+  createMathTable,
+  getMathLayout,
+  type MathLayout,
+  type MathTable,
+} from '../../../src/domain/bank/mathLayout';
+import { hashFiles, listFiles, readCache, writeCache } from './fileCache';
+import type { TypesetResult } from './typesetBatch';
+
+const CACHE_NAME = 'math';
+/** Below this size, loading MathJax in a worker costs more than the worker saves. */
+const MIN_WORKER_BATCH_SIZE = 400;
+const MAX_WORKER_COUNT = 4;
+
+function hashTypesetter(): string {
+  return hashFiles([
+    ...listFiles('scripts/content/typeset', '.ts'),
+    ...listFiles('src/assets/fonts', '.ttf'),
+    'src/domain/bank/mathLayout.ts',
+    'node_modules/@mathjax/src/package.json',
+    'node_modules/speech-rule-engine/package.json',
+  ]);
+}
+
+async function typesetInWorker(texList: string[]): Promise<TypesetResult> {
+  const worker = new Worker(join(__dirname, 'typesetWorker.ts'), {
+    workerData: texList,
+  });
+  const [result] = await once(worker, 'message');
+  return result;
+}
+
+async function typesetAll(texList: string[]): Promise<TypesetResult[]> {
+  const workerCount = Math.min(
+    availableParallelism(),
+    MAX_WORKER_COUNT,
+    Math.floor(texList.length / MIN_WORKER_BATCH_SIZE),
+  );
+  if (workerCount <= 1) {
+    const { typesetBatch } = await import('./typesetBatch');
+    return [await typesetBatch(texList)];
+  }
+  return Promise.all(
+    Array.from({ length: workerCount }, (_, workerIndex) =>
+      typesetInWorker(
+        texList.filter((_tex, index) => index % workerCount === workerIndex),
+      ),
+    ),
+  );
+}
+
+function decodeTable(math: MathTable): [string, MathLayout][] {
+  return Object.keys(math.layouts).map(tex => [tex, getMathLayout(tex, math)]);
+}
+
+/** Typesets the keys of `itemIdsByTex` that are not cached. An error names the item of each invalid expression. */
+export async function buildMathTable(
+  itemIdsByTex: ReadonlyMap<string, string>,
+): Promise<MathTable> {
+  const fingerprint = hashTypesetter();
+  const texList = [...itemIdsByTex.keys()];
+  let math =
+    readCache<MathTable>(CACHE_NAME, fingerprint) ?? createMathTable([]);
+  const uncachedTexList = texList.filter(
+    tex => !Object.hasOwn(math.layouts, tex),
+  );
+  if (uncachedTexList.length > 0) {
+    const results = await typesetAll(uncachedTexList);
+    math = createMathTable(
+      [math, ...results.map(result => result.math)].flatMap(decodeTable),
+    );
+    writeCache(CACHE_NAME, fingerprint, math);
+    const errors = results.flatMap(result => result.errors);
+    if (errors.length > 0) {
+      throw new Error(
+        errors
+          .map(
+            ({ tex, message }) =>
+              `${itemIdsByTex.get(tex)}: cannot typeset "${tex}": ${message}`,
+          )
+          .join('\n'),
+      );
+    }
+  }
+  return createMathTable(texList.map(tex => [tex, getMathLayout(tex, math)]));
+}

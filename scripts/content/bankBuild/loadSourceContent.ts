@@ -1,0 +1,70 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { z } from 'zod';
+import { figureSchema } from '../../../src/domain/bank/figureSchema';
+import type {
+  BundledContent,
+  ReferenceEntry,
+} from '../../../src/services/bankLoader';
+import {
+  CONTENT_DIRECTORY,
+  convertToQuestion,
+  listQuestionFiles,
+  loadFlashcards,
+  loadForms,
+  loadQuestionFile,
+  parseYamlFile,
+  requireValidData,
+  type QuestionFile,
+} from '../loadContent';
+import { hashFiles, readCache, writeCache } from './fileCache';
+
+const CACHE_NAME = 'questionFiles';
+const REFERENCE_PATH = join(CONTENT_DIRECTORY, 'reference.yaml');
+
+const referenceFileSchema = z.array(
+  z.strictObject({
+    title: z.string().trim().min(1),
+    formulas: z.string().trim().min(1),
+    figure: figureSchema.optional(),
+  }),
+);
+
+function loadReferenceSheet(): ReferenceEntry[] {
+  return existsSync(REFERENCE_PATH)
+    ? requireValidData(parseYamlFile(REFERENCE_PATH, referenceFileSchema))
+    : [];
+}
+
+function loadCachedQuestionFiles(codeFingerprint: string): QuestionFile[] {
+  const cachedFiles =
+    readCache<Record<string, QuestionFile>>(CACHE_NAME, codeFingerprint) ?? {};
+  const filesByHash = Object.fromEntries(
+    listQuestionFiles().map(path => {
+      const hash = hashFiles([path]);
+      return [hash, cachedFiles[hash] ?? loadQuestionFile(path)];
+    }),
+  );
+  writeCache(CACHE_NAME, codeFingerprint, filesByHash);
+  return Object.values(filesByHash);
+}
+
+/** Loads the YAML source, parsing only the question files that changed since the last call with `codeFingerprint`. */
+export function loadSourceContent(codeFingerprint: string): BundledContent {
+  const forms = loadForms();
+  const getFormIds = (questionId: string) =>
+    forms
+      .filter(form => form.questionIds.includes(questionId))
+      .map(form => form.id);
+  const questions = loadCachedQuestionFiles(codeFingerprint).flatMap(file =>
+    file.questions.map(source =>
+      convertToQuestion(source, file.subskill, getFormIds(source.id)),
+    ),
+  );
+  return {
+    questions,
+    forms,
+    flashcards: loadFlashcards(),
+    referenceSheet: loadReferenceSheet(),
+  };
+}

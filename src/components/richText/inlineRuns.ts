@@ -1,0 +1,149 @@
+import {
+  parseMarkup,
+  type InlineSpan,
+  type MarkupBlock,
+  type TextStyleName,
+} from '../../domain/bank/markup';
+import {
+  getMathLayout,
+  type GlyphChunk,
+  type MathTable,
+} from '../../domain/bank/mathLayout';
+import { splitSentences } from '../../domain/bank/sentences';
+import { getSpokenBlockText } from '../../domain/bank/spokenText';
+
+interface RunBase {
+  sentenceIndex?: number;
+}
+
+export interface TextRun extends RunBase {
+  kind: 'text';
+  text: string;
+  styles: readonly TextStyleName[];
+  isMath: boolean;
+}
+
+export interface GlyphRun extends RunBase {
+  kind: 'glyphs';
+  chunk: GlyphChunk;
+}
+
+export type InlineRun = TextRun | GlyphRun;
+
+export interface RichBlock {
+  kind: MarkupBlock['kind'];
+  runs: InlineRun[];
+  /** Undefined if a screen reader can read the visible text as it is. */
+  spokenText: string | undefined;
+}
+
+const NO_BREAK_SPACE = '\u00a0';
+/** Stands for a math run during sentence splitting. It can start a sentence and is not an initial. */
+const MATH_PLACEHOLDER = '0';
+
+function createMathTextRuns(text: string): TextRun[] {
+  // split() alternates upright text (even index) and italic text (odd index).
+  return text
+    .split('*')
+    .map((part, index): TextRun => ({
+      kind: 'text',
+      text: part,
+      styles: index % 2 === 0 ? [] : ['italic'],
+      isMath: true,
+    }))
+    .filter(run => run.text !== '');
+}
+
+function createMathRuns(tex: string, math: MathTable): InlineRun[] {
+  const layout = getMathLayout(tex, math);
+  if (layout.kind === 'text') {
+    return createMathTextRuns(
+      layout.chunks
+        .map(chunk => chunk.replaceAll(' ', NO_BREAK_SPACE))
+        .join(' '),
+    );
+  }
+  return layout.chunks.flatMap((chunk, index): InlineRun[] => [
+    ...(index === 0 ? [] : createMathTextRuns(' ')),
+    { kind: 'glyphs', chunk },
+  ]);
+}
+
+function createSpanRuns(span: InlineSpan, math: MathTable): InlineRun[] {
+  return span.kind === 'math'
+    ? createMathRuns(span.tex, math)
+    : [{ ...span, isMath: false }];
+}
+
+export function isTextRun(run: InlineRun): run is TextRun {
+  return run.kind === 'text';
+}
+
+export function createRichBlocks(markup: string, math: MathTable): RichBlock[] {
+  return parseMarkup(markup).map(block => {
+    const runs =
+      block.kind === 'displayMath'
+        ? createMathRuns(block.tex, math)
+        : block.spans.flatMap(span => createSpanRuns(span, math));
+    const spokenText = getSpokenBlockText(block, math);
+    const isReadable =
+      runs.every(isTextRun) &&
+      runs.map(run => run.text).join('') === spokenText;
+    return {
+      kind: block.kind,
+      runs,
+      spokenText: isReadable ? undefined : spokenText,
+    };
+  });
+}
+
+function getProseText(run: InlineRun): string {
+  return isTextRun(run) && !run.isMath ? run.text : MATH_PLACEHOLDER;
+}
+
+/** Splits runs at sentence ends and numbers the sentences from 0. A sentence never spans blocks. */
+export function assignSentenceIndexes(blocks: RichBlock[]): RichBlock[] {
+  let sentenceIndex = -1;
+  return blocks.map(block => {
+    const sentences = splitSentences(block.runs.map(getProseText).join(''));
+    const runs: InlineRun[] = [];
+    let remainingLength = 0;
+    for (const run of block.runs) {
+      for (let text = getProseText(run); text !== '';) {
+        if (remainingLength === 0) {
+          remainingLength = sentences.shift()?.length ?? text.length;
+          sentenceIndex++;
+        }
+        const part = text.slice(0, remainingLength);
+        runs.push(
+          isTextRun(run) && !run.isMath
+            ? { ...run, text: part, sentenceIndex }
+            : { ...run, sentenceIndex },
+        );
+        remainingLength -= part.length;
+        text = text.slice(part.length);
+      }
+    }
+    return { ...block, runs };
+  });
+}
+
+/** Groups runs into words at breaking spaces, which keeps punctuation attached to adjacent math. */
+export function groupIntoWords(runs: InlineRun[]): InlineRun[][] {
+  const words: InlineRun[][] = [[]];
+  for (const run of runs) {
+    if (!isTextRun(run)) {
+      words.at(-1)?.push(run);
+      continue;
+    }
+    run.text.split(' ').forEach((text, index) => {
+      if (index > 0) {
+        words.push([]);
+      }
+      if (text !== '') {
+        words.at(-1)?.push({ ...run, text });
+      }
+    });
+  }
+  return words.filter(word => word.length > 0);
+}
