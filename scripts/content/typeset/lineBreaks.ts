@@ -18,6 +18,8 @@ export interface NodeRange {
 
 /** Fits a 320-point screen at twice the reading size. */
 export const MAX_CHUNK_WIDTH = 7.5 * UNITS_PER_EM;
+/** A drawn term up to this width scales down instead of breaking between or inside its factors. */
+const MAX_DRAWN_TERM_WIDTH = 11 * UNITS_PER_EM;
 
 const PENALTIES = { relation: 0, operator: 1, factor: 2, perNestingLevel: 3 };
 
@@ -56,15 +58,17 @@ function getBreakPenalties(nodes: MmlNode[]): number[] {
 /** Splits `nodes` into ranges of at most `MAX_CHUNK_WIDTH` where it can, at the breaks of lowest penalty. */
 export function splitIntoRanges(
   nodes: MmlNode[],
+  isDrawn: boolean,
   measureWidth: (range: NodeRange) => number,
 ): NodeRange[] {
   const penalties = getBreakPenalties(nodes);
   const splitRange = ({ start, end }: NodeRange): NodeRange[] => {
     const minPenalty = Math.min(...penalties.slice(start, end - 1));
-    if (
-      minPenalty === Infinity ||
-      measureWidth({ start, end }) <= MAX_CHUNK_WIDTH
-    ) {
+    const maxWidth =
+      isDrawn && minPenalty >= PENALTIES.factor
+        ? MAX_DRAWN_TERM_WIDTH
+        : MAX_CHUNK_WIDTH;
+    if (minPenalty === Infinity || measureWidth({ start, end }) <= maxWidth) {
       return [{ start, end }];
     }
     const ranges: NodeRange[] = [];

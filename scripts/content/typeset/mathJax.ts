@@ -18,6 +18,7 @@ import { applySerifFont } from './serifFont';
 /** Runs before the filter of priority -5 in which nodes inherit attributes. */
 const ADJUSTMENT_FILTER_PRIORITY = -6;
 const SCRIPT_SIZE_MULTIPLIER = 0.74;
+const MIN_SCRIPT_SIZE = '0.66em';
 /** A minus sign after one of these is a binary operator. */
 const POSTFIX_SIGNS = ['°', '%'];
 const TEX_DEGREE_PATTERN = /\^(\\circ\b|\{\\circ\})/g;
@@ -42,6 +43,7 @@ function pairAbsoluteValueBars(row: MmlNode): void {
 function adjustNode(node: MmlNode): void {
   if (node.isKind('math')) {
     node.attributes.set('scriptsizemultiplier', SCRIPT_SIZE_MULTIPLIER);
+    node.attributes.set('scriptminsize', MIN_SCRIPT_SIZE);
   } else if (node.isKind('mtable')) {
     // Keeps the fractions of a cases environment at full size.
     node.attributes.set('displaystyle', true);

@@ -27,7 +27,7 @@ const FONT_PARAMETERS = {
   denom1: 0.56,
   num2: 0.46,
   denom2: 0.3,
-  nulldelimiterspace: 0.04,
+  nulldelimiterspace: 0.1,
   scriptspace: 0.03,
 };
 

@@ -57,7 +57,10 @@ export function formatTextChunk(nodes: MmlNode[]): string {
       .replaceAll('**', '')
       .replace(/ +/g, ' ')
       .trim()
-      // These italic letters overhang an adjacent upright parenthesis.
-      .replace(/\((?=\*[fjpy])|f\*(?=[()])/g, `$&${NARROW_NO_BREAK_SPACE}`)
+      // These italic letters overhang a preceding parenthesis or space, and f also a following one.
+      .replace(
+        /\((?=\*[fjpy])|(^| )(?=\*[fj])|f\*/g,
+        `$&${NARROW_NO_BREAK_SPACE}`,
+      )
   );
 }

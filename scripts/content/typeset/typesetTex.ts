@@ -11,7 +11,7 @@ import { createSpokenText } from './speech';
 import { formatTextChunk, isNativeText } from './textChunks';
 
 /** The margin around the outlines of a chunk that keeps antialiased edges inside its box. */
-const CHUNK_PADDING = 30;
+const CHUNK_PADDING = 45;
 
 function createGlyphChunk(glyphs: BoundedGlyph[]): GlyphChunk {
   const left =
@@ -43,11 +43,13 @@ async function layOutTex(tex: string) {
   }
   const getGlyphs = ({ start, end }: NodeRange) =>
     glyphsByNode.slice(start, end).flat();
+  const isText = nodes.every(isNativeText);
   const ranges = splitIntoRanges(
     nodes,
+    !isText,
     range => createGlyphChunk(getGlyphs(range)).width,
   ).filter(range => getGlyphs(range).length > 0);
-  const body = nodes.every(isNativeText)
+  const body = isText
     ? {
         kind: 'text' as const,
         chunks: ranges.map(({ start, end }) =>

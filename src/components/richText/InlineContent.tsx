@@ -16,8 +16,6 @@ interface InlineContentProps extends WordProps {
   hangingIndent: number;
 }
 
-/** The width of a space in Source Serif 4. */
-const WORD_GAP_EM = 0.23;
 const JUSTIFICATIONS = {
   left: 'flex-start',
   center: 'center',
@@ -53,7 +51,7 @@ export function InlineContent({
   hangingIndent,
   options,
 }: InlineContentProps) {
-  const { fontSize, lineHeight } = useTextMetrics(options.variant);
+  const { lineHeight } = useTextMetrics(options.variant);
   if (hangingIndent === 0 && runs.every(isTextRun)) {
     return (
       <TextRuns
@@ -67,7 +65,7 @@ export function InlineContent({
   const layout = {
     minHeight: lineHeight,
     paddingLeft: hangingIndent,
-    columnGap: fontSize * WORD_GAP_EM,
+
     justifyContent: JUSTIFICATIONS[options.align ?? 'left'],
   };
   return (
@@ -77,9 +75,7 @@ export function InlineContent({
       aria-label={spokenText}
       style={[styles.row, styles.paragraph, layout]}
     >
-      {hangingIndent > 0 && (
-        <View style={{ marginLeft: -hangingIndent - layout.columnGap }} />
-      )}
+      {hangingIndent > 0 && <View style={{ marginLeft: -hangingIndent }} />}
       {groupIntoWords(runs).map((word, index) => (
         <Word key={index} runs={word} options={options} />
       ))}

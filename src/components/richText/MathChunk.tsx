@@ -12,6 +12,7 @@ interface MathChunkProps {
 
 /** Font units. The margin separates tall math from the adjacent lines. */
 const VERTICAL_MARGIN = 120;
+const SPACE_WIDTH = 230;
 const STRIKE_TOP = -310;
 const STRIKE_THICKNESS = 55;
 
@@ -27,18 +28,21 @@ export function MathChunk({ run, options }: MathChunkProps) {
   const strikePath = options.isStruckThrough
     ? `M0 ${STRIKE_TOP}h${width}v${STRIKE_THICKNESS}H0z`
     : '';
+  // react-native-svg truncates a fractional height, which would shrink the drawing.
+  const drawingHeight = Math.ceil((ascent + descent) * scale);
   const box = {
     width: width * scale,
     height: ascent * scale,
     marginTop: VERTICAL_MARGIN * scale,
+    marginRight: run.hasTrailingSpace ? SPACE_WIDTH * scale : 0,
     marginBottom: (descent + VERTICAL_MARGIN) * scale,
   };
   return (
     <View style={[styles.box, box]}>
       <Svg
         width="100%"
-        height={(ascent + descent) * scale}
-        viewBox={`0 ${-ascent} ${width} ${ascent + descent}`}
+        height={drawingHeight}
+        viewBox={`0 ${-ascent} ${width} ${drawingHeight / scale}`}
         style={[
           styles.drawing,
           isSentenceHighlighted(run.sentenceIndex, options) && {

@@ -48,7 +48,7 @@ function Block({ block: { kind, runs, spokenText }, options }: BlockProps) {
         aria-hidden
         variant={options.variant}
         color={options.color}
-        style={{ width: indent }}
+        style={{ minWidth: indent }}
       >
         •
       </AppText>

@@ -1,5 +1,5 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
-import { useThemeColors } from '../../theme/appearance';
+import { useTextMetrics, useThemeColors } from '../../theme/appearance';
 import { FONTS } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import type { TextRun } from './inlineRuns';
@@ -16,6 +16,10 @@ interface TextRunsProps extends Pick<
   runs: TextRun[];
   options: RichTextOptions;
 }
+
+/** Above this size a chunk of math can be wider than its line, so it may break at any space. */
+const MAX_UNBROKEN_FONT_SIZE = 23;
+const INNER_NO_BREAK_SPACE_PATTERN = /\u00a0(?!$)/g;
 
 /** Returns undefined where the run has the font of its variant. Only the serif family has an italic. */
 function getFontFamily(
@@ -42,7 +46,13 @@ export function TextRuns({
   const colors = useThemeColors();
   const { variant, color, align, isStruckThrough } = options;
 
+  const isLargeText = useTextMetrics(variant).fontSize > MAX_UNBROKEN_FONT_SIZE;
+
   const renderRun = (run: TextRun, index: number) => {
+    const text =
+      isLargeText && run.isMath
+        ? run.text.replace(INNER_NO_BREAK_SPACE_PATTERN, ' ')
+        : run.text;
     const fontFamily = getFontFamily(run, options);
     const onPress = getSentencePressHandler(run.sentenceIndex, options);
     const runStyle: TextStyle = {
@@ -57,10 +67,10 @@ export function TextRuns({
       }),
     };
     return onPress === undefined && Object.keys(runStyle).length === 0 ? (
-      run.text
+      text
     ) : (
       <Text key={index} style={runStyle} onPress={onPress}>
-        {run.text}
+        {text}
       </Text>
     );
   };

@@ -26,6 +26,7 @@ export interface TextRun extends RunBase {
 export interface GlyphRun extends RunBase {
   kind: 'glyphs';
   chunk: GlyphChunk;
+  hasTrailingSpace?: boolean;
 }
 
 export type InlineRun = TextRun | GlyphRun;
@@ -128,22 +129,30 @@ export function assignSentenceIndexes(blocks: RichBlock[]): RichBlock[] {
   });
 }
 
-/** Groups runs into words at breaking spaces, which keeps punctuation attached to adjacent math. */
+/**
+ * Groups runs into words at breaking spaces, which keeps punctuation attached to
+ * adjacent math. A word keeps its space, so that underlines and highlights are continuous.
+ */
 export function groupIntoWords(runs: InlineRun[]): InlineRun[][] {
-  const words: InlineRun[][] = [[]];
+  const words: InlineRun[][] = [];
+  let word: InlineRun[] = [];
   for (const run of runs) {
     if (!isTextRun(run)) {
-      words.at(-1)?.push(run);
+      word.push(run);
       continue;
     }
-    run.text.split(' ').forEach((text, index) => {
-      if (index > 0) {
-        words.push([]);
+    for (const text of run.text.match(/[^ ]* |[^ ]+/g) ?? []) {
+      const lastRun = word.at(-1);
+      if (text === ' ' && lastRun?.kind === 'glyphs') {
+        word.splice(-1, 1, { ...lastRun, hasTrailingSpace: true });
+      } else {
+        word.push({ ...run, text: text.replace(' ', NO_BREAK_SPACE) });
       }
-      if (text !== '') {
-        words.at(-1)?.push({ ...run, text });
+      if (text.endsWith(' ')) {
+        words.push(word);
+        word = [];
       }
-    });
+    }
   }
-  return words.filter(word => word.length > 0);
+  return word.length > 0 ? [...words, word] : words;
 }
