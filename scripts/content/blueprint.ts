@@ -51,6 +51,21 @@ export const MEDIAN_PASSAGE_WORD_COUNTS: Partial<Record<Subskill, number>> = {
   'Rhetorical Synthesis': 79,
 };
 
+export const MEDIAN_PASSAGE_TOLERANCE = 0.15;
+
+export const SECTION_HARD_SHARE_RANGE: Range = [0.33, 1];
+
+/** Returns the allowed share of each difficulty in a subskill of `questionCount` questions. */
+export function getDifficultyShareRange(questionCount: number): Range {
+  return questionCount < 40 ? [0.2, 0.47] : [0.25, 0.42];
+}
+
+export const MAX_TOPIC_USE_COUNTS: Record<Section, number> = { RW: 1, MATH: 4 };
+export const MAX_NEAR_DUPLICATE_SHARES: Record<Section, number> = { RW: 0, MATH: 0.05 };
+
+/** `group` is a file or a subskill. */
+export const MAX_GUESSING_RATES = { group: 0.36, bank: 0.3 };
+
 export const MIN_FLASHCARD_COUNTS: Record<Section, number> = { RW: 250, MATH: 150 };
 
 export const MATH_SHARE_RANGES = {
@@ -65,7 +80,8 @@ export const FORM_COUNT_PER_ROUTE = 8;
 export const FORM_QUESTION_COUNTS: Record<Section, number> = { RW: 27, MATH: 22 };
 export const FORM_TIME_LIMITS_SEC: Record<Section, number> = { RW: 1920, MATH: 2100 };
 export const FORM_NUMERIC_ENTRY_RANGES: Record<Section, Range> = { RW: [0, 0], MATH: [5, 7] };
-export const FORM_MAX_KEY_RUN_LENGTH = 4;
+/** The longest allowed run of one key letter, or of one Math domain. */
+export const FORM_MAX_RUN_LENGTH = 4;
 
 export const FORM_DOMAIN_RANGES: Record<Domain, Range> = {
   'Craft and Structure': [6, 9],

@@ -42,3 +42,14 @@ export function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
 export function formatPercentRange([minimum, maximum]: readonly [number, number]): string {
   return maximum === 1 ? `at least ${formatPercent(minimum)}` : `${formatPercent(minimum)}–${formatPercent(maximum)}`;
 }
+
+/** Returns the length of each run of equal adjacent items. */
+export function listRunLengths<Item>(items: readonly Item[]): number[] {
+  const startIndices = items.flatMap((item, index) => (index === 0 || item !== items[index - 1] ? [index] : []));
+  return listAdjacentPairs([...startIndices, items.length]).map(([start, end]) => end - start);
+}
+
+/** Returns the first of the non-empty `items` that has the lowest cost. */
+export function findMinimum<Item>(items: readonly Item[], computeCost: (item: Item) => number): Item {
+  return items.map(item => ({ item, cost: computeCost(item) })).reduce((best, entry) => (entry.cost < best.cost ? entry : best)).item;
+}

@@ -2,7 +2,7 @@ import type { MathNode } from 'mathjs';
 import { parseMarkup, type MarkupBlock } from '../../../src/domain/bank/markup';
 import type { SourceChoice } from '../sourceSchema';
 import { COMPARISON_OPERATORS, convertTexToMathjs } from './convertTex';
-import { getErrorMessage, listVariables, math, removeParentheses, splitOperands } from './mathEngine';
+import { createSampleScopes, getErrorMessage, listVariables, math, removeParentheses, splitOperands } from './mathEngine';
 
 /** An equation that is solved for one variable, such as `y = 2x`, has both fields. */
 export interface ChoiceValue {
@@ -35,6 +35,8 @@ function findSolvedSide(relation: MathNode): MathNode | undefined {
 export function parseValue(source: string): ChoiceValue {
   const normalized = source.replace(/(?<![=<>!])=(?!=)/g, '==').replace(/^([a-zA-Z])\([a-zA-Z]\)\s*==/, '$1 ==');
   const node = removeParentheses(math.parse(normalized));
+  // Throws for source that parses but cannot be evaluated, such as an unknown function.
+  node.evaluate(createSampleScopes(listVariables(node))[0]);
   return splitOperands(node, ['and', 'or']).every(isRelation) ? { relation: node, expression: findSolvedSide(node) } : { expression: node };
 }
 

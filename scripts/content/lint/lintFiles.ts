@@ -1,6 +1,7 @@
 import { basename, dirname } from 'node:path';
-import { locateQuestions, parseQuestionFile, parseYamlFile, type LocatedQuestion, type QuestionFile } from '../loadContent';
+import { MAX_GUESSING_RATES } from '../blueprint';
 import { groupItems } from '../collections';
+import { locateQuestions, parseQuestionFile, parseYamlFile, type LocatedQuestion, type QuestionFile } from '../loadContent';
 import { flashcardFileSchema } from '../sourceSchema';
 import { listFigureFields, listMarkupFields, type Field } from './fields';
 import { axisRange } from './figureRules/axisRange';
@@ -13,6 +14,7 @@ import { NO_ID, type Finding } from './finding';
 import { explanationLength } from './groupRules/explanationLength';
 import { createGuessingRateRule } from './groupRules/guessingRate';
 import { keyBalance } from './groupRules/keyBalance';
+import type { LocatedFlashcard } from './locatedBank';
 import { balancedMarkup } from './markupRules/balancedMarkup';
 import { curlyQuotes } from './markupRules/curlyQuotes';
 import { glyphCoverage } from './markupRules/glyphCoverage';
@@ -31,9 +33,7 @@ import { rationaleLength } from './questionRules/rationaleLength';
 import { requiredFields } from './questionRules/requiredFields';
 import { stemReferences } from './questionRules/stemReferences';
 import { applyRules, type FindingLocation } from './rule';
-import type { Flashcard } from '../../../src/domain/bank/types';
 
-export type LocatedFlashcard = Flashcard & FindingLocation;
 
 export interface FileLintResult {
   questionFiles: QuestionFile[];
@@ -44,7 +44,7 @@ export interface FileLintResult {
 const QUESTION_RULES = [requiredFields, stemReferences, doubledWord, choiceReference, rationaleLength, passageLength, enterableAnswers, parsableChoices, distinctChoices, ascendingChoices, computedCheck];
 const FIGURE_RULES = [dataShape, axisRange, visibleCurves, pointNames, geometryScale, plainLabels];
 const MARKUP_RULES = [balancedMarkup, curlyQuotes, hardWrap, glyphCoverage];
-const GROUP_RULES = [keyBalance, createGuessingRateRule(0.36), explanationLength];
+const GROUP_RULES = [keyBalance, createGuessingRateRule(MAX_GUESSING_RATES.group), explanationLength];
 const MIN_GROUP_SIZE = 15;
 
 /** Applies the statistical rules to a file or subskill that has enough multiple-choice questions. */

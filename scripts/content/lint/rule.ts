@@ -1,3 +1,5 @@
+import { isInRange, type Range } from '../blueprint';
+import { formatPercent, formatPercentRange } from '../collections';
 import type { Finding } from './finding';
 
 export interface Rule<Subject> {
@@ -18,4 +20,23 @@ export function applyRules<Subject>(rules: readonly Rule<Subject>[], subject: Su
 /** Returns the message of each entry whose condition is true. */
 export function selectMessages(entries: readonly (readonly [isViolated: boolean, message: string])[]): string[] {
   return entries.filter(([isViolated]) => isViolated).map(([, message]) => message);
+}
+
+/** A rule over several items, so each violation carries its own location. */
+export interface BankRule<Subject> {
+  name: string;
+  findViolations(subject: Subject): Omit<Finding, 'rule'>[];
+}
+
+export function applyBankRules<Subject>(rules: readonly BankRule<Subject>[], subject: Subject): Finding[] {
+  return rules.flatMap(rule => rule.findViolations(subject).map(violation => ({ ...violation, rule: rule.name })));
+}
+
+export function locateMessages({ path, id }: FindingLocation, messages: readonly string[]): Omit<Finding, 'rule'>[] {
+  return messages.map(message => ({ path, id, message }));
+}
+
+/** The `share` of an empty group is NaN, which is no violation. */
+export function findShareViolations(name: string, share: number, range: Range): string[] {
+  return selectMessages([[!Number.isNaN(share) && !isInRange(share, range), `the share of ${name} is ${formatPercent(share, 1)}; expected ${formatPercentRange(range)}`]]);
 }

@@ -31,3 +31,8 @@ export function listLowercaseWords(text: string): string[] {
 export function quoteMatches(text: string, pattern: RegExp): string[] {
   return [...text.matchAll(pattern)].map(match => `"${text.slice(Math.max(0, match.index - 15), match.index + match[0].length + 15)}"`);
 }
+
+/** Removes differences of case, spacing and punctuation. */
+export function normalizePhrase(phrase: string): string {
+  return listLowercaseWords(phrase).join(' ');
+}
