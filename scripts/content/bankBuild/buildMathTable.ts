@@ -1,7 +1,6 @@
-import { once } from 'node:events';
+import { fork } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { Worker } from 'node:worker_threads';
 import {
   createMathTable,
   getMathLayout,
@@ -26,12 +25,21 @@ function hashTypesetter(): string {
   ]);
 }
 
-async function typesetInWorker(texList: string[]): Promise<TypesetResult> {
-  const worker = new Worker(join(__dirname, 'typesetWorker.ts'), {
-    workerData: texList,
+/** Uses a process, because a worker thread does not inherit the TypeScript loader. */
+function typesetInWorker(texList: string[]): Promise<TypesetResult> {
+  return new Promise((resolve, reject) => {
+    fork(join(__dirname, 'typesetWorker.ts'))
+      .once('message', result => resolve(result as TypesetResult))
+      .once('error', reject)
+      .once('close', exitCode =>
+        reject(
+          new Error(
+            `The typeset worker exited with code ${exitCode} and no result`,
+          ),
+        ),
+      )
+      .send(texList);
   });
-  const [result] = await once(worker, 'message');
-  return result;
 }
 
 async function typesetAll(texList: string[]): Promise<TypesetResult[]> {

@@ -1,4 +1,5 @@
-import { parentPort, workerData } from 'node:worker_threads';
 import { typesetBatch } from './typesetBatch';
 
-typesetBatch(workerData).then(result => parentPort?.postMessage(result));
+process.once('message', async (texList: string[]) => {
+  process.send?.(await typesetBatch(texList), () => process.disconnect());
+});

@@ -10,12 +10,16 @@ const PHRASE_REPLACEMENTS: [RegExp, string][] = [
   [/almost equals/g, 'is approximately'],
   [/\bparallel to\b/g, 'is parallel to'],
   [/\bperpendicular\b/g, 'is perpendicular to'],
+  // ClearSpeak reads the point names F, G and H as functions.
+  [/\b([FGH]) of (?=[A-Z]\b)/g, '$1 '],
   [/([A-Z] [A-Z]) left right arrow/g, 'line $1'],
   [/((?:[A-Z] )+)⌢/g, 'arc $1'],
+  [/([A-Z] [A-Z]) horizontal bar/g, 'the line segment $1'],
   [/right double arrow/g, 'so'],
   [/script l\b/g, 'l'],
   [/\bdollars (\d[\d,.]*)/g, '$1 dollars'],
   [/\b(degrees|percent) negative\b/g, '$1 minus'],
+  [/\b(degrees|percent) positive\b/g, '$1 plus'],
   [/ empty\b/g, ''],
 ];
 

@@ -53,6 +53,8 @@ test.each([
 
 test.each([
   ['x^2 - 4', 'x squared minus 4'],
+  ['34° + 34°', '34 degrees plus 34 degrees'],
+  ['\\overline{FG}', 'the line segment F G'],
   ['90° - x', '90 degrees minus x'],
   ['\\$1{,}200', '1,200 dollars'],
   ['\\triangle A \\sim \\triangle B', 'triangle A is similar to triangle B'],
