@@ -80,7 +80,7 @@ questions:
       - text: 'Family photographs show cloths with the pattern being presented at several weddings.'
         mistake: |-
           Seeing the pattern at weddings is what the student would expect. To challenge the claim, you need to find the pattern at some other occasion.
-      - text: 'Museum records show that many cloths with the pattern were made as funeral gifts.'
+      - text: 'Museum records show that many cloths with the pattern were made to be presented at funerals.'
         correct: true
       - text: 'Close inspection shows that cloths with the pattern were made from bark of varying thickness.'
         mistake: |-
@@ -126,7 +126,7 @@ questions:
       - text: 'Experienced whistlers often confused similar words when those words were whistled one at a time.'
         mistake: |-
           Errors might seem damaging, but the student already says that many words sound alike. Struggling outside a familiar phrase is what the claim predicts.
-      - text: 'Experienced whistlers accurately paraphrased newly composed sentences on unusual subjects.'
+      - text: 'Experienced whistlers accurately paraphrased newly composed sentences that dealt with unusual subjects.'
         correct: true
       - text: 'Experienced whistlers recognized common greetings even when wind drowned out parts of the whistled message.'
         mistake: |-
@@ -200,7 +200,7 @@ questions:
           Switching to stars as soon as the money arrived suggests that cost had been the obstacle, which is the explanation Nikolaidis rejects.
       - text: 'The directors declined producers’ offers to cover the full cost of replacing the nonprofessionals with stars.'
         correct: true
-      - text: 'The directors paid the nonprofessionals only a small fraction of what established actors earned for similar roles.'
+      - text: 'The directors paid the nonprofessionals a small fraction of what established actors earned for similar roles.'
         mistake: |-
           This confirms that nonprofessionals were cheap. If anything, it gives the directors a financial motive, and it says nothing of artistic preference.
     rationale: |-
@@ -223,7 +223,7 @@ questions:
           Different spans may seem to make 82 degrees arbitrary. But they widen northward just as the sunset angle does, suggesting that artisans did record local observations.
       - text: 'Paired arcs spanning about 82 degrees were a standard ornament on older objects brought to the area from far to the south.'
         correct: true
-      - text: 'Arcs spanning about 82 degrees appear on objects made far to the east of the site, though on none made far to its north or south.'
+      - text: 'Arcs spanning about 82 degrees appear on objects made far to the east of the site, though not on those made far to its north or south.'
         mistake: |-
           The same span in a faraway place looks like a counterexample, but moving east doesn’t change latitude. The pattern fits her reasoning well.
     rationale: |-
@@ -353,7 +353,7 @@ questions:
     stem: |-
       Which finding, if true, would most directly weaken Dang’s hypothesis?
     choices:
-      - text: 'Fully cured plaques from mussels in ordinary seawater lost almost none of their strength when moved to acidified tanks.'
+      - text: 'Fully cured plaques from mussels in ordinary seawater lost little of their strength when moved to acidified tanks.'
         mistake: |-
           This shows that acidity doesn’t erode finished plaques. Ruling out that rival explanation leaves Dang’s idea of deficient adhesive untouched, or even more likely.
       - text: 'Mussels in acidified tanks maintained shells that were about as thick and strong as those of mussels in ordinary seawater.'
