@@ -12,13 +12,21 @@ runCommand(() => {
   const { values } = parseArgs({ options: { count: { type: 'string' } } });
   const countPerRoute = Number(values.count ?? FORM_COUNT_PER_ROUTE);
   if (!Number.isInteger(countPerRoute) || countPerRoute < 1) {
-    throw new Error(`--count must be a positive integer, but is "${values.count}"`);
+    throw new Error(
+      `--count must be a positive integer, but is "${values.count}"`,
+    );
   }
   const bankQuestions = loadLocatedQuestions();
   // Both sections are assembled before either is written, so a failure changes no file.
   const files = SECTIONS.map(section => ({
     section,
-    forms: assembleSection(section, bankQuestions, countPerRoute).map(({ id, route, questions }) => ({ id, route, questionIds: questions.map(question => question.id) })),
+    forms: assembleSection(section, bankQuestions, countPerRoute).map(
+      ({ id, route, questions }) => ({
+        id,
+        route,
+        questionIds: questions.map(question => question.id),
+      }),
+    ),
   }));
   for (const file of files) {
     const path = getFormFilePath(file.section);

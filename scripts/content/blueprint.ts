@@ -1,4 +1,9 @@
-import type { Difficulty, Domain, Section, Subskill } from '../../src/domain/bank/taxonomy';
+import type {
+  Difficulty,
+  Domain,
+  Section,
+  Subskill,
+} from '../../src/domain/bank/taxonomy';
 import type { ModuleForm } from '../../src/domain/bank/types';
 
 /** Inclusive bounds. */
@@ -61,12 +66,18 @@ export function getDifficultyShareRange(questionCount: number): Range {
 }
 
 export const MAX_TOPIC_USE_COUNTS: Record<Section, number> = { RW: 1, MATH: 4 };
-export const MAX_NEAR_DUPLICATE_SHARES: Record<Section, number> = { RW: 0, MATH: 0.05 };
+export const MAX_NEAR_DUPLICATE_SHARES: Record<Section, number> = {
+  RW: 0,
+  MATH: 0.05,
+};
 
 /** `group` is a file or a subskill. */
 export const MAX_GUESSING_RATES = { group: 0.36, bank: 0.3 };
 
-export const MIN_FLASHCARD_COUNTS: Record<Section, number> = { RW: 250, MATH: 150 };
+export const MIN_FLASHCARD_COUNTS: Record<Section, number> = {
+  RW: 250,
+  MATH: 150,
+};
 
 export const MATH_SHARE_RANGES = {
   numericEntry: [0.22, 0.28],
@@ -77,9 +88,18 @@ export const MATH_SHARE_RANGES = {
 export type FormRoute = ModuleForm['route'];
 export const FORM_ROUTES: readonly FormRoute[] = ['none', 'easy', 'hard'];
 export const FORM_COUNT_PER_ROUTE = 8;
-export const FORM_QUESTION_COUNTS: Record<Section, number> = { RW: 27, MATH: 22 };
-export const FORM_TIME_LIMITS_SEC: Record<Section, number> = { RW: 1920, MATH: 2100 };
-export const FORM_NUMERIC_ENTRY_RANGES: Record<Section, Range> = { RW: [0, 0], MATH: [5, 7] };
+export const FORM_QUESTION_COUNTS: Record<Section, number> = {
+  RW: 27,
+  MATH: 22,
+};
+export const FORM_TIME_LIMITS_SEC: Record<Section, number> = {
+  RW: 1920,
+  MATH: 2100,
+};
+export const FORM_NUMERIC_ENTRY_RANGES: Record<Section, Range> = {
+  RW: [0, 0],
+  MATH: [5, 7],
+};
 /** The longest allowed run of one key letter, or of one Math domain. */
 export const FORM_MAX_RUN_LENGTH = 4;
 
@@ -95,7 +115,10 @@ export const FORM_DOMAIN_RANGES: Record<Domain, Range> = {
 };
 
 export const FORM_DIFFICULTY_TOLERANCE = 2;
-export const FORM_DIFFICULTY_COUNTS: Record<Section, Record<FormRoute, Record<Difficulty, number>>> = {
+export const FORM_DIFFICULTY_COUNTS: Record<
+  Section,
+  Record<FormRoute, Record<Difficulty, number>>
+> = {
   RW: {
     none: { easy: 7, medium: 14, hard: 6 },
     easy: { easy: 16, medium: 9, hard: 2 },

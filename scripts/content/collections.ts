@@ -1,55 +1,66 @@
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** Returns NaN if `values` is empty. */
 export function computeMedian(values: readonly number[]): number {
   const sorted = values.toSorted((first, second) => first - second);
   const middle = (sorted.length - 1) / 2;
-  return ((sorted[Math.floor(middle)] ?? NaN) + (sorted[Math.ceil(middle)] ?? NaN)) / 2;
+  return (
+    ((sorted[Math.floor(middle)] ?? NaN) + (sorted[Math.ceil(middle)] ?? NaN)) /
+    2
+  );
 }
 
 /** Returns NaN if `items` is empty. */
-export function computeShare<Item>(items: readonly Item[], predicate: (item: Item) => unknown): number {
+export function computeShare<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => unknown,
+): number {
   return items.filter(predicate).length / items.length;
 }
 
-export function formatPercent(share: number, fractionDigits = 0): string {
-  return Number.isNaN(share) ? '–' : `${(share * 100).toFixed(fractionDigits)}%`;
-}
-
-export function groupItems<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
+export function formatShare(share: number, fractionDigits = 0): string {
+  return Number.isNaN(share)
+    ? '–'
+    : `${(share * 100).toFixed(fractionDigits)}%`;
 }
 
 /** Returns each item with the item that follows it. */
-export function listAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
+export function listAdjacentPairs<Item>(
+  items: readonly Item[],
+): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index] as Item, item]);
 }
 
 /** Returns each unordered pair of items once. */
 export function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
-  return items.flatMap((first, index) => items.slice(index + 1).map((second): [Item, Item] => [first, second]));
+  return items.flatMap((first, index) =>
+    items.slice(index + 1).map((second): [Item, Item] => [first, second]),
+  );
 }
 
-export function formatPercentRange([minimum, maximum]: readonly [number, number]): string {
-  return maximum === 1 ? `at least ${formatPercent(minimum)}` : `${formatPercent(minimum)}–${formatPercent(maximum)}`;
+export function formatShareRange([minimum, maximum]: readonly [
+  number,
+  number,
+]): string {
+  return maximum === 1
+    ? `at least ${formatShare(minimum)}`
+    : `${formatShare(minimum)}–${formatShare(maximum)}`;
 }
 
 /** Returns the length of each run of equal adjacent items. */
 export function listRunLengths<Item>(items: readonly Item[]): number[] {
-  const startIndices = items.flatMap((item, index) => (index === 0 || item !== items[index - 1] ? [index] : []));
-  return listAdjacentPairs([...startIndices, items.length]).map(([start, end]) => end - start);
+  const startIndices = items.flatMap((item, index) =>
+    index === 0 || item !== items[index - 1] ? [index] : [],
+  );
+  return listAdjacentPairs([...startIndices, items.length]).map(
+    ([start, end]) => end - start,
+  );
 }
 
 /** Returns the first of the non-empty `items` that has the lowest cost. */
-export function findMinimum<Item>(items: readonly Item[], computeCost: (item: Item) => number): Item {
-  return items.map(item => ({ item, cost: computeCost(item) })).reduce((best, entry) => (entry.cost < best.cost ? entry : best)).item;
+export function findMinimum<Item>(
+  items: readonly Item[],
+  computeCost: (item: Item) => number,
+): Item {
+  return items
+    .map(item => ({ item, cost: computeCost(item) }))
+    .reduce((best, entry) => (entry.cost < best.cost ? entry : best)).item;
 }

@@ -2,5 +2,11 @@ import { loadBankContent } from './loadContent';
 import { runCommand } from './runCommand';
 
 runCommand(() => {
-  console.log(JSON.stringify(loadBankContent(), (key, value: unknown) => (key === 'polylines' ? undefined : value), 2));
+  console.log(
+    JSON.stringify(
+      loadBankContent(),
+      (key, value: unknown) => (key === 'polylines' ? undefined : value),
+      2,
+    ),
+  );
 });

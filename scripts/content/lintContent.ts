@@ -6,8 +6,14 @@ import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const paths = process.argv.slice(2);
-  const { questionFiles, findings } = await (paths.length > 0 ? lintFiles(paths) : lintBank());
-  const lines = [...findings.map(formatFinding).sort(), ...(paths.length > 0 ? questionFiles.map(summarizeFile) : []), `${findings.length} findings`];
+  const { questionFiles, findings } = await (paths.length > 0
+    ? lintFiles(paths)
+    : lintBank());
+  const lines = [
+    ...findings.map(formatFinding).sort(),
+    ...(paths.length > 0 ? questionFiles.map(summarizeFile) : []),
+    `${findings.length} findings`,
+  ];
   console.log(lines.join('\n'));
   process.exitCode = findings.length > 0 ? 1 : 0;
 });

@@ -2,11 +2,28 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
-import { CHOICE_LETTERS, getDomainSection, getSubskillDomain, type Section, type Subskill } from '../../src/domain/bank/taxonomy';
-import type { BankContent, Flashcard, ModuleForm, Question } from '../../src/domain/bank/types';
+import {
+  CHOICE_LETTERS,
+  getDomainSection,
+  getSubskillDomain,
+  type Section,
+  type Subskill,
+} from '../../src/domain/bank/taxonomy';
+import type {
+  BankContent,
+  Flashcard,
+  ModuleForm,
+  Question,
+} from '../../src/domain/bank/types';
 import { FORM_TIME_LIMITS_SEC } from './blueprint';
 import { formatFinding, NO_ID, type Finding } from './lint/finding';
-import { flashcardFileSchema, formFileSchema, questionFileSchema, sourceQuestionSchema, type SourceQuestion } from './sourceSchema';
+import {
+  flashcardFileSchema,
+  formFileSchema,
+  questionFileSchema,
+  sourceQuestionSchema,
+  type SourceQuestion,
+} from './sourceSchema';
 
 /** Relative to the repository root, which is the working directory of npm scripts. */
 export const CONTENT_DIRECTORY = 'content';
@@ -31,10 +48,15 @@ export interface ParseResult<Data> {
 }
 
 const identifiedItemSchema = z.object({ id: z.string() });
-const questionFileHeaderSchema = questionFileSchema.extend({ questions: z.array(z.unknown()) });
+const questionFileHeaderSchema = questionFileSchema.extend({
+  questions: z.array(z.unknown()),
+});
 
 /** Returns the id of the innermost item on `issuePath` that has one. */
-function findItemId(input: unknown, issuePath: readonly PropertyKey[]): string | undefined {
+function findItemId(
+  input: unknown,
+  issuePath: readonly PropertyKey[],
+): string | undefined {
   const [key, ...remainingPath] = issuePath;
   const childId =
     key !== undefined && typeof input === 'object' && input !== null
@@ -43,7 +65,11 @@ function findItemId(input: unknown, issuePath: readonly PropertyKey[]): string |
   return childId ?? identifiedItemSchema.safeParse(input).data?.id;
 }
 
-function validateInput<Data>(path: string, input: unknown, schema: z.ZodType<Data>): ParseResult<Data> {
+function validateInput<Data>(
+  path: string,
+  input: unknown,
+  schema: z.ZodType<Data>,
+): ParseResult<Data> {
   const { data, error } = schema.safeParse(input);
   const findings = (error?.issues ?? []).map(issue => ({
     path,
@@ -54,7 +80,10 @@ function validateInput<Data>(path: string, input: unknown, schema: z.ZodType<Dat
   return { data, findings };
 }
 
-export function parseYamlFile<Data>(path: string, schema: z.ZodType<Data>): ParseResult<Data> {
+export function parseYamlFile<Data>(
+  path: string,
+  schema: z.ZodType<Data>,
+): ParseResult<Data> {
   const document = parseDocument(readFileSync(path, 'utf8'));
   if (document.errors.length === 0) {
     return validateInput(path, document.toJS(), schema);
@@ -69,7 +98,10 @@ export function parseYamlFile<Data>(path: string, schema: z.ZodType<Data>): Pars
 }
 
 /** Returns `data`, or throws an error that lists `findings` if there are any. */
-export function requireValidData<Data>({ data, findings }: ParseResult<Data>): Data {
+export function requireValidData<Data>({
+  data,
+  findings,
+}: ParseResult<Data>): Data {
   if (data === undefined || findings.length > 0) {
     throw new Error(findings.map(formatFinding).join('\n'));
   }
@@ -78,13 +110,22 @@ export function requireValidData<Data>({ data, findings }: ParseResult<Data>): D
 
 /** Validates each question separately, so that an invalid question does not hide the others. */
 export function parseQuestionFile(path: string): ParseResult<QuestionFile> {
-  const { data: header, findings } = parseYamlFile(path, questionFileHeaderSchema);
+  const { data: header, findings } = parseYamlFile(
+    path,
+    questionFileHeaderSchema,
+  );
   if (header === undefined) {
     return { data: undefined, findings };
   }
-  const results = header.questions.map(input => validateInput(path, input, sourceQuestionSchema));
+  const results = header.questions.map(input =>
+    validateInput(path, input, sourceQuestionSchema),
+  );
   return {
-    data: { path, subskill: header.subskill, questions: results.flatMap(result => result.data ?? []) },
+    data: {
+      path,
+      subskill: header.subskill,
+      questions: results.flatMap(result => result.data ?? []),
+    },
     findings: results.flatMap(result => result.findings),
   };
 }
@@ -123,25 +164,41 @@ export function getSubskillSection(subskill: Subskill): Section {
   return getDomainSection(getSubskillDomain(subskill));
 }
 
-export function locateQuestions({ path, subskill, questions }: QuestionFile): LocatedQuestion[] {
+export function locateQuestions({
+  path,
+  subskill,
+  questions,
+}: QuestionFile): LocatedQuestion[] {
   const section = getSubskillSection(subskill);
   return questions.map(question => ({ ...question, path, section, subskill }));
 }
 
-export function loadLocatedQuestions(paths = listQuestionFiles()): LocatedQuestion[] {
+export function loadLocatedQuestions(
+  paths = listQuestionFiles(),
+): LocatedQuestion[] {
   return paths.map(loadQuestionFile).flatMap(locateQuestions);
 }
 
 /** Returns the letter of the correct choice, or the first of `answers`. */
-export function getCorrectAnswer({ id, choices, answers }: SourceQuestion): string {
-  const correctAnswer = choices ? CHOICE_LETTERS[choices.findIndex(choice => choice.correct)] : answers?.[0];
+export function getCorrectAnswer({
+  id,
+  choices,
+  answers,
+}: SourceQuestion): string {
+  const correctAnswer = choices
+    ? CHOICE_LETTERS[choices.findIndex(choice => choice.correct)]
+    : answers?.[0];
   if (correctAnswer === undefined) {
     throw new Error(`Question "${id}" has no correct choice and no answers`);
   }
   return correctAnswer;
 }
 
-export function convertToQuestion(source: SourceQuestion, subskill: Subskill, moduleForms: string[]): Question {
+export function convertToQuestion(
+  source: SourceQuestion,
+  subskill: Subskill,
+  moduleForms: string[],
+): Question {
   const choiceFigures = source.choices?.flatMap(choice => choice.figure ?? []);
   return {
     id: source.id,
@@ -163,7 +220,10 @@ export function convertToQuestion(source: SourceQuestion, subskill: Subskill, mo
   };
 }
 
-export function convertToForms({ section, forms }: z.output<typeof formFileSchema>): ModuleForm[] {
+export function convertToForms({
+  section,
+  forms,
+}: z.output<typeof formFileSchema>): ModuleForm[] {
   return forms.map(form => ({
     id: form.id,
     section,
@@ -175,21 +235,37 @@ export function convertToForms({ section, forms }: z.output<typeof formFileSchem
 }
 
 export function loadForms(): ModuleForm[] {
-  return listFormFiles().flatMap(path => convertToForms(requireValidData(parseYamlFile(path, formFileSchema))));
+  return listFormFiles().flatMap(path =>
+    convertToForms(requireValidData(parseYamlFile(path, formFileSchema))),
+  );
 }
 
 export function loadFlashcards(): Flashcard[] {
   return listFlashcardFiles().flatMap(path => {
-    const { domain, flashcards } = requireValidData(parseYamlFile(path, flashcardFileSchema));
-    return flashcards.map(({ id, front, back }) => ({ id, domain, front, back }));
+    const { domain, flashcards } = requireValidData(
+      parseYamlFile(path, flashcardFileSchema),
+    );
+    return flashcards.map(({ id, front, back }) => ({
+      id,
+      domain,
+      front,
+      back,
+    }));
   });
 }
 
 export function loadBankContent(): BankContent {
   const forms = loadForms();
-  const getFormIds = (questionId: string) => forms.filter(form => form.questionIds.includes(questionId)).map(form => form.id);
+  const getFormIds = (questionId: string) =>
+    forms
+      .filter(form => form.questionIds.includes(questionId))
+      .map(form => form.id);
   const questions = listQuestionFiles()
     .map(loadQuestionFile)
-    .flatMap(file => file.questions.map(source => convertToQuestion(source, file.subskill, getFormIds(source.id))));
+    .flatMap(file =>
+      file.questions.map(source =>
+        convertToQuestion(source, file.subskill, getFormIds(source.id)),
+      ),
+    );
   return { questions, forms, flashcards: loadFlashcards() };
 }

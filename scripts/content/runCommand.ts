@@ -1,5 +1,7 @@
 /** Runs `command`, and reports its error as a message without a stack trace. */
-export async function runCommand(command: () => void | Promise<void>): Promise<void> {
+export async function runCommand(
+  command: () => void | Promise<void>,
+): Promise<void> {
   try {
     await command();
   } catch (error) {

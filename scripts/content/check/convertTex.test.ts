@@ -1,7 +1,18 @@
 import { convertTexToMathjs } from './convertTex';
 import { flattenResult, math } from './mathEngine';
 
-const SCOPE = { x: 2, y: 3, r: 5, e: 7, i: 11, h: 4, m: 6, x_1: 9, v_0: 8, theta: 1 };
+const SCOPE = {
+  x: 2,
+  y: 3,
+  r: 5,
+  e: 7,
+  i: 11,
+  h: 4,
+  m: 6,
+  x_1: 9,
+  v_0: 8,
+  theta: 1,
+};
 
 function evaluateTex(tex: string): unknown[] {
   return flattenResult(math.evaluate(convertTexToMathjs(tex), { ...SCOPE }));
@@ -68,6 +79,15 @@ test('names the left side of a function definition', () => {
   expect(convertTexToMathjs('f(x) = x + 1')).toBe('f == x + 1');
 });
 
-test.each(['2 \\pm x', '(x + 1', '3:4', 'f(x - 2)', '\\sin^{-1} x', 'a_{n-1}', 'x = 1, 2', 'x +'])('rejects %s', tex => {
+test.each([
+  '2 \\pm x',
+  '(x + 1',
+  '3:4',
+  'f(x - 2)',
+  '\\sin^{-1} x',
+  'a_{n-1}',
+  'x = 1, 2',
+  'x +',
+])('rejects %s', tex => {
   expect(() => convertTexToMathjs(tex)).toThrow();
 });

@@ -4,7 +4,11 @@ export const COMPARISON_OPERATORS = ['==', '!=', '<', '<=', '>', '>='];
 
 const FUNCTION_COMMANDS = ['\\sin', '\\cos', '\\tan'];
 const SYMBOL_COMMANDS = ['\\pi', '\\theta', '\\alpha', '\\beta', '\\ell'];
-const CLOSING_DELIMITERS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
+const CLOSING_DELIMITERS: Record<string, string> = {
+  '(': ')',
+  '[': ']',
+  '{': '}',
+};
 const NUMBER_PATTERN = /^\.?\d/;
 const LETTER_PATTERN = /^[a-zA-Z]$/;
 const MIXED_NUMBER_PATTERN = /^\d+ \\frac \{ \d+ \} \{ \d+ \}/;
@@ -53,7 +57,10 @@ class TexParser {
     }
   }
 
-  private parseOperations(operators: string[], parseOperand: () => string): string {
+  private parseOperations(
+    operators: string[],
+    parseOperand: () => string,
+  ): string {
     let source = parseOperand();
     while (operators.includes(this.peekToken())) {
       source += ` ${this.takeToken()} ${parseOperand()}`;
@@ -64,23 +71,31 @@ class TexParser {
   private parseList(): string[] {
     const items = [];
     do {
-      items.push(this.parseOperations(COMPARISON_OPERATORS, () => this.parseSum()));
+      items.push(
+        this.parseOperations(COMPARISON_OPERATORS, () => this.parseSum()),
+      );
     } while (this.acceptToken(','));
     return items;
   }
 
   private parseSum(): string {
-    return this.parseOperations(['+', '-'], () => this.parseOperations(['*', '/'], () => this.parseSignedProduct()));
+    return this.parseOperations(['+', '-'], () =>
+      this.parseOperations(['*', '/'], () => this.parseSignedProduct()),
+    );
   }
 
   private parseSignedProduct(): string {
     const sign = this.acceptToken('-', '+');
-    return sign ? `${sign}${this.parseSignedProduct()}` : this.parseImplicitProduct([]);
+    return sign
+      ? `${sign}${this.parseSignedProduct()}`
+      : this.parseImplicitProduct([]);
   }
 
   private isAtFactor(): boolean {
     const token = this.peekToken();
-    return token === '|' ? !this.isInsideBars : token in CLOSING_DELIMITERS || /^[\w.\\]/.test(token);
+    return token === '|'
+      ? !this.isInsideBars
+      : token in CLOSING_DELIMITERS || /^[\w.\\]/.test(token);
   }
 
   private parseImplicitProduct(terminators: string[]): string {
@@ -93,7 +108,9 @@ class TexParser {
 
   private parsePower(): string {
     const base = this.parseAtom();
-    const power = this.acceptToken('^') ? `${base}^${this.parseArgument()}` : base;
+    const power = this.acceptToken('^')
+      ? `${base}^${this.parseArgument()}`
+      : base;
     if (this.acceptToken(DEGREE_TOKEN)) {
       this.degreeCount += 1;
     }
@@ -107,7 +124,9 @@ class TexParser {
       this.tokens.unshift(digits.slice(1));
       return digits.charAt(0);
     }
-    return /^[a-zA-Z\d]$/.test(this.peekToken()) ? this.takeToken() : this.parseAtom();
+    return /^[a-zA-Z\d]$/.test(this.peekToken())
+      ? this.takeToken()
+      : this.parseAtom();
   }
 
   private parseDelimited(closingToken: string): string {
@@ -149,7 +168,10 @@ class TexParser {
       throw new Error(`the inverse of ${name} is unsupported`);
     }
     const initialDegreeCount = this.degreeCount;
-    const argument = this.peekToken() === '(' ? this.parsePower() : this.parseImplicitProduct(FUNCTION_COMMANDS);
+    const argument =
+      this.peekToken() === '('
+        ? this.parsePower()
+        : this.parseImplicitProduct(FUNCTION_COMMANDS);
     const scale = this.degreeCount > initialDegreeCount ? ' * pi / 180' : '';
     const call = `${name}(${argument}${scale})`;
     return exponent ? `(${call}^${exponent})` : call;

@@ -4,7 +4,10 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\\(begin|end)\{(cases|aligned|gathered)\}|&/g, ' '],
   [/\\\\/g, ', '],
   [/\{,\}/g, ''],
-  [/\\(left|right|[bB]igg?[lr]?|displaystyle|q?quad)(?![a-zA-Z])|\\[,;:! ]|~/g, ' '],
+  [
+    /\\(left|right|[bB]igg?[lr]?|displaystyle|q?quad)(?![a-zA-Z])|\\[,;:! ]|~/g,
+    ' ',
+  ],
   [/\\?[$%]/g, ''],
   [/\^\s*(\\circ|\{\s*\\circ\s*\})/g, DEGREE_TOKEN],
   [/\\[dt]frac/g, '\\frac'],
@@ -36,8 +39,13 @@ const THOUSANDS_SEPARATOR_PATTERN = /(?<=\d),(?=\d{3}(?!\d))/g;
 
 /** Splits `tex` into numbers, commands and characters. Operators take their mathjs spelling. */
 export function tokenizeTex(tex: string): string[] {
-  const normalized = REPLACEMENTS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), tex);
-  const ungrouped = UNSPACED_PAIR_PATTERN.test(normalized) ? normalized : normalized.replace(THOUSANDS_SEPARATOR_PATTERN, '');
+  const normalized = REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    tex,
+  );
+  const ungrouped = UNSPACED_PAIR_PATTERN.test(normalized)
+    ? normalized
+    : normalized.replace(THOUSANDS_SEPARATOR_PATTERN, '');
   const tokens = ungrouped.match(/\d*\.\d+|\d+|\\[a-zA-Z]+|\S/g) ?? [];
   return tokens.map(token => TOKEN_ALIASES[token] ?? token);
 }

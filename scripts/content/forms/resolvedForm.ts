@@ -1,4 +1,10 @@
-import { DIFFICULTIES, getSubskillDomain, getSubskills, SUBSKILLS, type Section } from '../../../src/domain/bank/taxonomy';
+import {
+  DIFFICULTIES,
+  getSubskillDomain,
+  getSubskills,
+  SUBSKILLS,
+  type Section,
+} from '../../../src/domain/bank/taxonomy';
 import type { FormRoute } from '../blueprint';
 import type { LocatedQuestion } from '../loadContent';
 
@@ -9,16 +15,29 @@ export interface ResolvedForm {
   questions: LocatedQuestion[];
 }
 
-export const INTERLEAVED_SUBSKILLS = getSubskills('Standard English Conventions');
+export const INTERLEAVED_SUBSKILLS = getSubskills(
+  'Standard English Conventions',
+);
 
 /** Difficulty ascends within a block: a subskill, both Conventions subskills, or all of Math. */
 function getBlockIndex({ section, subskill }: LocatedQuestion): number {
-  const blockSubskills = INTERLEAVED_SUBSKILLS.includes(subskill) ? INTERLEAVED_SUBSKILLS : [subskill];
-  return section === 'MATH' ? 0 : SUBSKILLS.findIndex(other => blockSubskills.includes(other));
+  const blockSubskills = INTERLEAVED_SUBSKILLS.includes(subskill)
+    ? INTERLEAVED_SUBSKILLS
+    : [subskill];
+  return section === 'MATH'
+    ? 0
+    : SUBSKILLS.findIndex(other => blockSubskills.includes(other));
 }
 
-export function compareFormOrder(first: LocatedQuestion, second: LocatedQuestion): number {
-  return getBlockIndex(first) - getBlockIndex(second) || DIFFICULTIES.indexOf(first.difficulty) - DIFFICULTIES.indexOf(second.difficulty);
+export function compareFormOrder(
+  first: LocatedQuestion,
+  second: LocatedQuestion,
+): number {
+  return (
+    getBlockIndex(first) - getBlockIndex(second) ||
+    DIFFICULTIES.indexOf(first.difficulty) -
+      DIFFICULTIES.indexOf(second.difficulty)
+  );
 }
 
 export function listFormDomains({ questions }: ResolvedForm) {

@@ -1,6 +1,14 @@
 import { SUBSKILLS } from '../../../src/domain/bank/taxonomy';
 import { MAX_GUESSING_RATES } from '../blueprint';
-import { CONTENT_DIRECTORY, convertToForms, listFlashcardFiles, listFormFiles, listQuestionFiles, locateQuestions, parseYamlFile } from '../loadContent';
+import {
+  CONTENT_DIRECTORY,
+  convertToForms,
+  listFlashcardFiles,
+  listFormFiles,
+  listQuestionFiles,
+  locateQuestions,
+  parseYamlFile,
+} from '../loadContent';
 import { loadSolveRecords } from '../solves/recordFiles';
 import { formFileSchema } from '../sourceSchema';
 import { currentSolves } from './bankRules/currentSolves';
@@ -20,29 +28,68 @@ import { lintFiles, lintQuestionGroup, type FileLintResult } from './lintFiles';
 import { getGroupLocation, selectGroup, type LocatedBank } from './locatedBank';
 import { applyBankRules, applyRules } from './rule';
 
-const BANK_RULES = [uniqueIds, topicRepeats, minimumCounts, difficultyShares, passageMedians, mathShares, nearDuplicates, vocabularyRepeats, formMembership, currentSolves];
+const BANK_RULES = [
+  uniqueIds,
+  topicRepeats,
+  minimumCounts,
+  difficultyShares,
+  passageMedians,
+  mathShares,
+  nearDuplicates,
+  vocabularyRepeats,
+  formMembership,
+  currentSolves,
+];
 
 function lintForms({ questions, forms }: LocatedBank): Finding[] {
-  const questionsById = new Map(questions.map(question => [question.id, question]));
-  return forms.flatMap(form => applyRules(FORM_RULES, { ...form, questions: form.questionIds.flatMap(id => questionsById.get(id) ?? []) }, form));
+  const questionsById = new Map(
+    questions.map(question => [question.id, question]),
+  );
+  return forms.flatMap(form =>
+    applyRules(
+      FORM_RULES,
+      {
+        ...form,
+        questions: form.questionIds.flatMap(id => questionsById.get(id) ?? []),
+      },
+      form,
+    ),
+  );
 }
 
 /** Lints every content file, then the rules that span files. */
 export async function lintBank(): Promise<FileLintResult> {
   const questionPaths = listQuestionFiles();
-  const fileResult = await lintFiles([...questionPaths, ...listFlashcardFiles()]);
-  const formResults = listFormFiles().map(path => ({ path, ...parseYamlFile(path, formFileSchema) }));
+  const fileResult = await lintFiles([
+    ...questionPaths,
+    ...listFlashcardFiles(),
+  ]);
+  const formResults = listFormFiles().map(path => ({
+    path,
+    ...parseYamlFile(path, formFileSchema),
+  }));
   const bank: LocatedBank = {
     questions: fileResult.questionFiles.flatMap(locateQuestions),
     flashcards: fileResult.flashcards,
-    forms: formResults.flatMap(({ path, data }) => (data ? convertToForms(data).map(form => ({ ...form, path })) : [])),
+    forms: formResults.flatMap(({ path, data }) =>
+      data ? convertToForms(data).map(form => ({ ...form, path })) : [],
+    ),
     solveRecords: loadSolveRecords(questionPaths),
   };
   const findings = [
     ...fileResult.findings,
     ...formResults.flatMap(result => result.findings),
-    ...SUBSKILLS.flatMap(subskill => lintQuestionGroup(selectGroup(bank.questions, subskill), getGroupLocation(subskill))),
-    ...applyRules([createGuessingRateRule(MAX_GUESSING_RATES.bank)], bank.questions, { path: CONTENT_DIRECTORY, id: NO_ID }),
+    ...SUBSKILLS.flatMap(subskill =>
+      lintQuestionGroup(
+        selectGroup(bank.questions, subskill),
+        getGroupLocation(subskill),
+      ),
+    ),
+    ...applyRules(
+      [createGuessingRateRule(MAX_GUESSING_RATES.bank)],
+      bank.questions,
+      { path: CONTENT_DIRECTORY, id: NO_ID },
+    ),
     ...applyBankRules<LocatedBank>(BANK_RULES, bank),
     ...lintForms(bank),
   ];

@@ -1,7 +1,13 @@
 import { basename, dirname } from 'node:path';
 import { MAX_GUESSING_RATES } from '../blueprint';
-import { groupItems } from '../collections';
-import { locateQuestions, parseQuestionFile, parseYamlFile, type LocatedQuestion, type QuestionFile } from '../loadContent';
+import { groupItems } from '../../../src/domain/collections';
+import {
+  locateQuestions,
+  parseQuestionFile,
+  parseYamlFile,
+  type LocatedQuestion,
+  type QuestionFile,
+} from '../loadContent';
 import { flashcardFileSchema } from '../sourceSchema';
 import { listFigureFields, listMarkupFields, type Field } from './fields';
 import { axisRange } from './figureRules/axisRange';
@@ -34,35 +40,72 @@ import { requiredFields } from './questionRules/requiredFields';
 import { stemReferences } from './questionRules/stemReferences';
 import { applyRules, type FindingLocation } from './rule';
 
-
 export interface FileLintResult {
   questionFiles: QuestionFile[];
   flashcards: LocatedFlashcard[];
   findings: Finding[];
 }
 
-const QUESTION_RULES = [requiredFields, stemReferences, doubledWord, choiceReference, rationaleLength, passageLength, enterableAnswers, parsableChoices, distinctChoices, ascendingChoices, computedCheck];
-const FIGURE_RULES = [dataShape, axisRange, visibleCurves, pointNames, geometryScale, plainLabels];
+const QUESTION_RULES = [
+  requiredFields,
+  stemReferences,
+  doubledWord,
+  choiceReference,
+  rationaleLength,
+  passageLength,
+  enterableAnswers,
+  parsableChoices,
+  distinctChoices,
+  ascendingChoices,
+  computedCheck,
+];
+const FIGURE_RULES = [
+  dataShape,
+  axisRange,
+  visibleCurves,
+  pointNames,
+  geometryScale,
+  plainLabels,
+];
 const MARKUP_RULES = [balancedMarkup, curlyQuotes, hardWrap, glyphCoverage];
-const GROUP_RULES = [keyBalance, createGuessingRateRule(MAX_GUESSING_RATES.group), explanationLength];
+const GROUP_RULES = [
+  keyBalance,
+  createGuessingRateRule(MAX_GUESSING_RATES.group),
+  explanationLength,
+];
 const MIN_GROUP_SIZE = 15;
 
 /** Applies the statistical rules to a file or subskill that has enough multiple-choice questions. */
-export function lintQuestionGroup(questions: LocatedQuestion[], location: FindingLocation): Finding[] {
-  return selectMultipleChoice(questions).length >= MIN_GROUP_SIZE ? applyRules(GROUP_RULES, questions, location) : [];
+export function lintQuestionGroup(
+  questions: LocatedQuestion[],
+  location: FindingLocation,
+): Finding[] {
+  return selectMultipleChoice(questions).length >= MIN_GROUP_SIZE
+    ? applyRules(GROUP_RULES, questions, location)
+    : [];
 }
 
 function lintQuestion(question: LocatedQuestion): Finding[] {
   return [
     ...applyRules(QUESTION_RULES, question, question),
-    ...listFigureFields(question).flatMap(([name, figure]) => applyRules(FIGURE_RULES, figure, question, name)),
+    ...listFigureFields(question).flatMap(([name, figure]) =>
+      applyRules(FIGURE_RULES, figure, question, name),
+    ),
   ];
 }
 
-async function lintMarkup(items: { location: FindingLocation; fields: Field<string>[] }[]): Promise<Finding[]> {
-  const markups = items.flatMap(item => item.fields.map(([, markup]) => markup));
+async function lintMarkup(
+  items: { location: FindingLocation; fields: Field<string>[] }[],
+): Promise<Finding[]> {
+  const markups = items.flatMap(item =>
+    item.fields.map(([, markup]) => markup),
+  );
   const rules = [...MARKUP_RULES, await createValidTexRule(markups)];
-  return items.flatMap(({ location, fields }) => fields.flatMap(([name, markup]) => applyRules(rules, markup, location, name)));
+  return items.flatMap(({ location, fields }) =>
+    fields.flatMap(([name, markup]) =>
+      applyRules(rules, markup, location, name),
+    ),
+  );
 }
 
 function isFlashcardPath(path: string): boolean {
@@ -70,20 +113,40 @@ function isFlashcardPath(path: string): boolean {
 }
 
 /** Lints the question and flashcard files at `paths`, and reads no other content. */
-export async function lintFiles(paths: readonly string[]): Promise<FileLintResult> {
-  const questionResults = paths.filter(path => !isFlashcardPath(path)).map(parseQuestionFile);
-  const flashcardResults = paths.filter(isFlashcardPath).map(path => ({ path, ...parseYamlFile(path, flashcardFileSchema) }));
+export async function lintFiles(
+  paths: readonly string[],
+): Promise<FileLintResult> {
+  const questionResults = paths
+    .filter(path => !isFlashcardPath(path))
+    .map(parseQuestionFile);
+  const flashcardResults = paths
+    .filter(isFlashcardPath)
+    .map(path => ({ path, ...parseYamlFile(path, flashcardFileSchema) }));
   const questionFiles = questionResults.flatMap(result => result.data ?? []);
   const questions = questionFiles.flatMap(locateQuestions);
-  const flashcards = flashcardResults.flatMap(({ path, data }) => data?.flashcards.map(card => ({ ...card, domain: data.domain, path })) ?? []);
+  const flashcards = flashcardResults.flatMap(
+    ({ path, data }) =>
+      data?.flashcards.map(card => ({ ...card, domain: data.domain, path })) ??
+      [],
+  );
   const findings = [
-    ...[...questionResults, ...flashcardResults].flatMap(result => result.findings),
+    ...[...questionResults, ...flashcardResults].flatMap(
+      result => result.findings,
+    ),
     ...questions.flatMap(lintQuestion),
     ...(await lintMarkup([
-      ...questions.map(question => ({ location: question, fields: listMarkupFields(question) })),
-      ...flashcards.map(card => ({ location: card, fields: Object.entries({ front: card.front, back: card.back }) })),
+      ...questions.map(question => ({
+        location: question,
+        fields: listMarkupFields(question),
+      })),
+      ...flashcards.map(card => ({
+        location: card,
+        fields: Object.entries({ front: card.front, back: card.back }),
+      })),
     ])),
-    ...[...groupItems(questions, question => question.path)].flatMap(([path, group]) => lintQuestionGroup(group, { path, id: NO_ID })),
+    ...[...groupItems(questions, question => question.path)].flatMap(
+      ([path, group]) => lintQuestionGroup(group, { path, id: NO_ID }),
+    ),
   ];
   return { questionFiles, flashcards, findings };
 }

@@ -21,6 +21,11 @@ export function getGroupLocation(group: Section | Subskill): FindingLocation {
   return { path: CONTENT_DIRECTORY, id: group };
 }
 
-export function selectGroup(questions: readonly LocatedQuestion[], group: Section | Subskill): LocatedQuestion[] {
-  return questions.filter(({ section, subskill }) => section === group || subskill === group);
+export function selectGroup(
+  questions: readonly LocatedQuestion[],
+  group: Section | Subskill,
+): LocatedQuestion[] {
+  return questions.filter(
+    ({ section, subskill }) => section === group || subskill === group,
+  );
 }

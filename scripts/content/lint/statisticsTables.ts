@@ -1,12 +1,33 @@
-import { CHOICE_LETTERS, DIFFICULTIES, getDomainSection, SECTION_NAMES, SECTIONS, SUBSKILLS, type Section } from '../../../src/domain/bank/taxonomy';
+import {
+  CHOICE_LETTERS,
+  DIFFICULTIES,
+  getDomainSection,
+  SECTION_NAMES,
+  SECTIONS,
+  SUBSKILLS,
+  type Section,
+} from '../../../src/domain/bank/taxonomy';
 import type { Flashcard, ModuleForm } from '../../../src/domain/bank/types';
-import { computeShare, formatPercent } from '../collections';
+import { computeShare, formatShare } from '../collections';
 import type { LocatedQuestion } from '../loadContent';
 import { findSolveViolations, type SolveRecord } from '../solves/solveRecord';
-import { computeStrategyRate, hasSentenceChoices, STRATEGIES } from './guessingStrategies';
+import {
+  computeStrategyRate,
+  hasSentenceChoices,
+  STRATEGIES,
+} from './guessingStrategies';
 import { selectGroup } from './locatedBank';
-import { computeMathShares, computeMedianExplanationWordCount, computeMedianPassageWordCount, countDifficulties, countKeyLetters } from './measurements';
-import { computeNearDuplicateShare, findNearDuplicatePairs } from './similarity';
+import {
+  computeMathShares,
+  computeMedianExplanationWordCount,
+  computeMedianPassageWordCount,
+  countDifficulties,
+  countKeyLetters,
+} from './measurements';
+import {
+  computeNearDuplicateShare,
+  findNearDuplicatePairs,
+} from './similarity';
 
 type Cell = string | number;
 
@@ -18,38 +39,88 @@ export interface MeasuredContent {
 }
 
 function formatTable(header: string[], rows: Cell[][]): string {
-  const formatRow = (cells: Cell[]) => `| ${cells.map(cell => (Number.isNaN(cell) ? '–' : cell)).join(' | ')} |`;
-  return [formatRow(header), `|${'---|'.repeat(header.length)}`, ...rows.map(formatRow)].join('\n');
+  const formatRow = (cells: Cell[]) =>
+    `| ${cells.map(cell => (Number.isNaN(cell) ? '–' : cell)).join(' | ')} |`;
+  return [
+    formatRow(header),
+    `|${'---|'.repeat(header.length)}`,
+    ...rows.map(formatRow),
+  ].join('\n');
 }
 
-function formatShare<Item>(items: readonly Item[], predicate: (item: Item) => unknown): string {
-  return `${formatPercent(computeShare(items, predicate), 1)} (${items.filter(predicate).length} of ${items.length})`;
+function formatCountedShare<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => unknown,
+): string {
+  return `${formatShare(computeShare(items, predicate), 1)} (${items.filter(predicate).length} of ${items.length})`;
 }
 
-function measureSection(section: Section, { questions: bankQuestions, forms, flashcards, solveRecords }: MeasuredContent): Record<string, Cell> {
+function measureSection(
+  section: Section,
+  {
+    questions: bankQuestions,
+    forms,
+    flashcards,
+    solveRecords,
+  }: MeasuredContent,
+): Record<string, Cell> {
   const questions = selectGroup(bankQuestions, section);
   const sentenceQuestions = questions.filter(hasSentenceChoices);
-  const firstPasses = questions.flatMap(({ id }) => solveRecords.get(id)?.firstPass ?? []);
+  const firstPasses = questions.flatMap(
+    ({ id }) => solveRecords.get(id)?.firstPass ?? [],
+  );
   const shares = computeMathShares(questions);
   const formatMathOnly = (cell: string) => (section === 'MATH' ? cell : '–');
   return {
     Questions: questions.length,
     Forms: forms.filter(form => form.section === section).length,
-    Flashcards: flashcards.filter(card => getDomainSection(card.domain) === section).length,
-    Hard: formatShare(questions, question => question.difficulty === 'hard'),
-    'Numeric entry': formatMathOnly(formatPercent(shares.numericEntry, 1)),
-    'In context': formatMathOnly(formatPercent(shares.context, 1)),
-    'With a figure or table': formatPercent(shares.figure, 1),
-    'With a computed check': formatMathOnly(formatShare(questions, question => question.check)),
-    'With a near-duplicate': formatPercent(computeNearDuplicateShare(findNearDuplicatePairs(questions), questions.length), 1),
-    [`Keys ${CHOICE_LETTERS.join(' / ')}`]: countKeyLetters(questions).map(({ count }) => count).join(' / '),
-    'Median words of explanation (multiple choice)': computeMedianExplanationWordCount(questions),
+    Flashcards: flashcards.filter(
+      card => getDomainSection(card.domain) === section,
+    ).length,
+    Hard: formatCountedShare(
+      questions,
+      question => question.difficulty === 'hard',
+    ),
+    'Numeric entry': formatMathOnly(formatShare(shares.numericEntry, 1)),
+    'In context': formatMathOnly(formatShare(shares.context, 1)),
+    'With a figure or table': formatShare(shares.figure, 1),
+    'With a computed check': formatMathOnly(
+      formatCountedShare(questions, question => question.check),
+    ),
+    'With a near-duplicate': formatShare(
+      computeNearDuplicateShare(
+        findNearDuplicatePairs(questions),
+        questions.length,
+      ),
+      1,
+    ),
+    [`Keys ${CHOICE_LETTERS.join(' / ')}`]: countKeyLetters(questions)
+      .map(({ count }) => count)
+      .join(' / '),
+    'Median words of explanation (multiple choice)':
+      computeMedianExplanationWordCount(questions),
     'With sentence-length choices': sentenceQuestions.length,
-    ...Object.fromEntries(STRATEGIES.map(strategy => [`Guessing score: ${strategy}`, formatPercent(computeStrategyRate(sentenceQuestions, strategy), 1)])),
-    'Current passing blind solve': formatShare(questions, question => findSolveViolations(question, solveRecords.get(question.id)).length === 0),
-    'First pass: disagreed with the key': formatShare(firstPasses, firstPass => !firstPass.agreed),
-    'First pass: flagged': formatShare(firstPasses, firstPass => firstPass.flagged),
-    'First pass: written as hard, rated lower': formatShare(
+    ...Object.fromEntries(
+      STRATEGIES.map(strategy => [
+        `Guessing score: ${strategy}`,
+        formatShare(computeStrategyRate(sentenceQuestions, strategy), 1),
+      ]),
+    ),
+    'Current passing blind solve': formatCountedShare(
+      questions,
+      question =>
+        findSolveViolations(question, solveRecords.get(question.id)).length ===
+        0,
+    ),
+    'First pass: disagreed with the key': formatCountedShare(
+      firstPasses,
+      firstPass => !firstPass.agreed,
+    ),
+    'First pass: flagged': formatCountedShare(
+      firstPasses,
+      firstPass => firstPass.flagged,
+    ),
+    'First pass: written as hard, rated lower': formatCountedShare(
       firstPasses.filter(firstPass => firstPass.authoredDifficulty === 'hard'),
       firstPass => firstPass.ratedDifficulty !== 'hard',
     ),
@@ -60,16 +131,33 @@ export function formatSectionTable(content: MeasuredContent): string {
   const columns = SECTIONS.map(section => measureSection(section, content));
   return formatTable(
     ['Measure', ...SECTIONS.map(section => SECTION_NAMES[section])],
-    Object.keys(columns[0] ?? {}).map(name => [name, ...columns.map(column => column[name] ?? NaN)]),
+    Object.keys(columns[0] ?? {}).map(name => [
+      name,
+      ...columns.map(column => column[name] ?? NaN),
+    ]),
   );
 }
 
-export function formatSubskillTable(questions: readonly LocatedQuestion[]): string {
+export function formatSubskillTable(
+  questions: readonly LocatedQuestion[],
+): string {
   return formatTable(
-    ['Subskill', 'Questions', `Difficulty (${DIFFICULTIES.join(' / ')})`, 'Median passage words'],
+    [
+      'Subskill',
+      'Questions',
+      `Difficulty (${DIFFICULTIES.join(' / ')})`,
+      'Median passage words',
+    ],
     SUBSKILLS.map(subskill => {
       const group = selectGroup(questions, subskill);
-      return [subskill, group.length, countDifficulties(group).map(({ count }) => count).join(' / '), computeMedianPassageWordCount(group)];
+      return [
+        subskill,
+        group.length,
+        countDifficulties(group)
+          .map(({ count }) => count)
+          .join(' / '),
+        computeMedianPassageWordCount(group),
+      ];
     }),
   );
 }

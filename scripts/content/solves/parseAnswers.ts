@@ -1,4 +1,7 @@
-import { CHOICE_LETTERS, DIFFICULTIES } from '../../../src/domain/bank/taxonomy';
+import {
+  CHOICE_LETTERS,
+  DIFFICULTIES,
+} from '../../../src/domain/bank/taxonomy';
 import { findEntryError } from '../../../src/domain/grading';
 import type { LocatedQuestion } from '../loadContent';
 import type { Solve } from './solveRecord';
@@ -19,34 +22,57 @@ export const ANSWER_INSTRUCTIONS = [
   'flag: free text, only for a second defensible answer, a throwaway choice or an error.',
 ].join('\n');
 
-function findAnswerError(question: LocatedQuestion, { answer, flag }: Solve): string | null {
+function findAnswerError(
+  question: LocatedQuestion,
+  { answer, flag }: Solve,
+): string | null {
   if (answer === NO_ANSWER) {
     return flag === undefined ? 'It requires a flag.' : null;
   }
   if (question.choices) {
-    return CHOICE_LETTERS.some(letter => letter === answer) ? null : 'Expected A, B, C or D.';
+    return CHOICE_LETTERS.some(letter => letter === answer)
+      ? null
+      : 'Expected A, B, C or D.';
   }
   return findEntryError(answer);
 }
 
 /** Returns the solve on `line`, or the reason that the line is refused. */
-function parseLine(line: string, questionsByToken: Map<string, LocatedQuestion>): SolvedQuestion | string {
-  const [token = '', answer = '', difficultyCode, ...flagWords] = line.trim().split(/\s+/);
+function parseLine(
+  line: string,
+  questionsByToken: Map<string, LocatedQuestion>,
+): SolvedQuestion | string {
+  const [token = '', answer = '', difficultyCode, ...flagWords] = line
+    .trim()
+    .split(/\s+/);
   const question = questionsByToken.get(token);
-  const ratedDifficulty = DIFFICULTIES.find(difficulty => difficulty.charAt(0) === difficultyCode);
+  const ratedDifficulty = DIFFICULTIES.find(
+    difficulty => difficulty.charAt(0) === difficultyCode,
+  );
   if (question === undefined) {
     return `token "${token}" is stale or unknown; export the question again`;
   }
   if (ratedDifficulty === undefined) {
     return `expected "token answer difficulty [flag]" with difficulty e, m or h, but found "${line}"`;
   }
-  const solve = { answer, ratedDifficulty, flag: flagWords.join(' ') || undefined };
+  const solve = {
+    answer,
+    ratedDifficulty,
+    flag: flagWords.join(' ') || undefined,
+  };
   const answerError = findAnswerError(question, solve);
-  return answerError === null ? { question, solve } : `answer "${answer}" of ${question.id} is invalid. ${answerError}`;
+  return answerError === null
+    ? { question, solve }
+    : `answer "${answer}" of ${question.id} is invalid. ${answerError}`;
 }
 
-export function parseAnswers(text: string, questions: readonly LocatedQuestion[]): { solvedQuestions: SolvedQuestion[]; errors: string[] } {
-  const questionsByToken = new Map(questions.map(question => [createSolverToken(question), question]));
+export function parseAnswers(
+  text: string,
+  questions: readonly LocatedQuestion[],
+): { solvedQuestions: SolvedQuestion[]; errors: string[] } {
+  const questionsByToken = new Map(
+    questions.map(question => [createSolverToken(question), question]),
+  );
   const solvedQuestions: SolvedQuestion[] = [];
   const errors: string[] = [];
   for (const [index, line] of text.split('\n').entries()) {
@@ -56,8 +82,12 @@ export function parseAnswers(text: string, questions: readonly LocatedQuestion[]
     const result = parseLine(line, questionsByToken);
     if (typeof result === 'string') {
       errors.push(`line ${index + 1}: ${result}`);
-    } else if (solvedQuestions.some(({ question }) => question === result.question)) {
-      errors.push(`line ${index + 1}: ${result.question.id} is answered on an earlier line`);
+    } else if (
+      solvedQuestions.some(({ question }) => question === result.question)
+    ) {
+      errors.push(
+        `line ${index + 1}: ${result.question.id} is answered on an earlier line`,
+      );
     } else {
       solvedQuestions.push(result);
     }

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { DIFFICULTIES } from '../../../src/domain/bank/taxonomy';
 import { isCorrectAnswer } from '../../../src/domain/grading';
 import { selectMessages } from '../lint/rule';
-import { convertToQuestion, getCorrectAnswer, type LocatedQuestion } from '../loadContent';
+import {
+  convertToQuestion,
+  getCorrectAnswer,
+  type LocatedQuestion,
+} from '../loadContent';
 import { computeSolverHash } from './solverView';
 
 export const solveRecordSchema = z.strictObject({
@@ -23,10 +27,17 @@ export type SolveRecord = z.output<typeof solveRecordSchema>;
 export type Solve = Pick<SolveRecord, 'answer' | 'ratedDifficulty' | 'flag'>;
 
 function agreesWithKey(question: LocatedQuestion, answer: string): boolean {
-  return isCorrectAnswer(convertToQuestion(question, question.subskill, []), answer);
+  return isCorrectAnswer(
+    convertToQuestion(question, question.subskill, []),
+    answer,
+  );
 }
 
-export function createSolveRecord(question: LocatedQuestion, solve: Solve, previousRecord?: SolveRecord): SolveRecord {
+export function createSolveRecord(
+  question: LocatedQuestion,
+  solve: Solve,
+  previousRecord?: SolveRecord,
+): SolveRecord {
   return {
     hash: computeSolverHash(question),
     ...solve,
@@ -40,7 +51,10 @@ export function createSolveRecord(question: LocatedQuestion, solve: Solve, previ
 }
 
 /** Returns the reasons that `record` does not verify `question`. A passing record has none. */
-export function findSolveViolations(question: LocatedQuestion, record: SolveRecord | undefined): string[] {
+export function findSolveViolations(
+  question: LocatedQuestion,
+  record: SolveRecord | undefined,
+): string[] {
   if (record === undefined) {
     return ['the question has no solve record'];
   }
@@ -48,8 +62,14 @@ export function findSolveViolations(question: LocatedQuestion, record: SolveReco
     return ['the question changed after its solve was recorded'];
   }
   return selectMessages([
-    [!agreesWithKey(question, record.answer), `the solver answered ${record.answer}; the key is ${getCorrectAnswer(question)}`],
+    [
+      !agreesWithKey(question, record.answer),
+      `the solver answered ${record.answer}; the key is ${getCorrectAnswer(question)}`,
+    ],
     [record.flag !== undefined, `flagged: ${record.flag}`],
-    [question.difficulty === 'hard' && record.ratedDifficulty !== 'hard', `labelled hard but rated ${record.ratedDifficulty}`],
+    [
+      question.difficulty === 'hard' && record.ratedDifficulty !== 'hard',
+      `labelled hard but rated ${record.ratedDifficulty}`,
+    ],
   ]);
 }

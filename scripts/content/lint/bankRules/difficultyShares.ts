@@ -1,12 +1,33 @@
-import { DIFFICULTIES, SECTIONS, SUBSKILLS, type Difficulty } from '../../../../src/domain/bank/taxonomy';
-import { getDifficultyShareRange, SECTION_HARD_SHARE_RANGE, type Range } from '../../blueprint';
+import {
+  DIFFICULTIES,
+  SECTIONS,
+  SUBSKILLS,
+  type Difficulty,
+} from '../../../../src/domain/bank/taxonomy';
+import {
+  getDifficultyShareRange,
+  SECTION_HARD_SHARE_RANGE,
+  type Range,
+} from '../../blueprint';
 import { computeShare } from '../../collections';
 import type { LocatedQuestion } from '../../loadContent';
-import { getGroupLocation, selectGroup, type BankQuestions } from '../locatedBank';
+import {
+  getGroupLocation,
+  selectGroup,
+  type BankQuestions,
+} from '../locatedBank';
 import { findShareViolations, locateMessages, type BankRule } from '../rule';
 
-function findDifficultyViolations(questions: LocatedQuestion[], difficulty: Difficulty, range: Range): string[] {
-  return findShareViolations(difficulty, computeShare(questions, question => question.difficulty === difficulty), range);
+function findDifficultyViolations(
+  questions: LocatedQuestion[],
+  difficulty: Difficulty,
+  range: Range,
+): string[] {
+  return findShareViolations(
+    difficulty,
+    computeShare(questions, question => question.difficulty === difficulty),
+    range,
+  );
 }
 
 export const difficultyShares: BankRule<BankQuestions> = {
@@ -15,8 +36,22 @@ export const difficultyShares: BankRule<BankQuestions> = {
     ...SUBSKILLS.flatMap(subskill => {
       const group = selectGroup(questions, subskill);
       const range = getDifficultyShareRange(group.length);
-      return locateMessages(getGroupLocation(subskill), DIFFICULTIES.flatMap(difficulty => findDifficultyViolations(group, difficulty, range)));
+      return locateMessages(
+        getGroupLocation(subskill),
+        DIFFICULTIES.flatMap(difficulty =>
+          findDifficultyViolations(group, difficulty, range),
+        ),
+      );
     }),
-    ...SECTIONS.flatMap(section => locateMessages(getGroupLocation(section), findDifficultyViolations(selectGroup(questions, section), 'hard', SECTION_HARD_SHARE_RANGE))),
+    ...SECTIONS.flatMap(section =>
+      locateMessages(
+        getGroupLocation(section),
+        findDifficultyViolations(
+          selectGroup(questions, section),
+          'hard',
+          SECTION_HARD_SHARE_RANGE,
+        ),
+      ),
+    ),
   ],
 };

@@ -1,5 +1,9 @@
 import { MATH_SHARE_RANGES } from '../../blueprint';
-import { getGroupLocation, selectGroup, type BankQuestions } from '../locatedBank';
+import {
+  getGroupLocation,
+  selectGroup,
+  type BankQuestions,
+} from '../locatedBank';
 import { computeMathShares } from '../measurements';
 import { findShareViolations, locateMessages, type BankRule } from '../rule';
 
@@ -9,7 +13,9 @@ export const mathShares: BankRule<BankQuestions> = {
     const shares = computeMathShares(selectGroup(questions, 'MATH'));
     return locateMessages(
       getGroupLocation('MATH'),
-      (['numericEntry', 'context', 'figure'] as const).flatMap(name => findShareViolations(name, shares[name], MATH_SHARE_RANGES[name])),
+      (['numericEntry', 'context', 'figure'] as const).flatMap(name =>
+        findShareViolations(name, shares[name], MATH_SHARE_RANGES[name]),
+      ),
     );
   },
 };

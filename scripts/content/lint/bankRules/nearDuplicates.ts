@@ -1,9 +1,13 @@
 import { SECTIONS } from '../../../../src/domain/bank/taxonomy';
 import { MAX_NEAR_DUPLICATE_SHARES } from '../../blueprint';
-import { formatPercent, groupItems } from '../../collections';
+import { groupItems } from '../../../../src/domain/collections';
+import { formatShare } from '../../collections';
 import { selectGroup, type BankQuestions } from '../locatedBank';
 import { locateMessages, type BankRule } from '../rule';
-import { computeNearDuplicateShare, findNearDuplicatePairs } from '../similarity';
+import {
+  computeNearDuplicateShare,
+  findNearDuplicatePairs,
+} from '../similarity';
 
 export const nearDuplicates: BankRule<BankQuestions> = {
   name: 'near-duplicates',
@@ -15,11 +19,12 @@ export const nearDuplicates: BankRule<BankQuestions> = {
       if (share <= MAX_NEAR_DUPLICATE_SHARES[section]) {
         return [];
       }
-      return [...groupItems(pairs, pair => pair.question)].flatMap(([question, matches]) =>
-        locateMessages(question, [
-          `similar to ${matches.map(({ original, similarity }) => `${original.id} (${similarity.toFixed(2)})`).join(', ')}; ` +
-            `${formatPercent(share, 1)} of ${section} has a near-duplicate and the maximum is ${formatPercent(MAX_NEAR_DUPLICATE_SHARES[section])}`,
-        ]),
+      return [...groupItems(pairs, pair => pair.question)].flatMap(
+        ([question, matches]) =>
+          locateMessages(question, [
+            `similar to ${matches.map(({ original, similarity }) => `${original.id} (${similarity.toFixed(2)})`).join(', ')}; ` +
+              `${formatShare(share, 1)} of ${section} has a near-duplicate and the maximum is ${formatShare(MAX_NEAR_DUPLICATE_SHARES[section])}`,
+          ]),
       );
     }),
 };

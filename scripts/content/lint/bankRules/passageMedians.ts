@@ -1,7 +1,14 @@
 import { SUBSKILLS } from '../../../../src/domain/bank/taxonomy';
-import { MEDIAN_PASSAGE_TOLERANCE, MEDIAN_PASSAGE_WORD_COUNTS } from '../../blueprint';
-import { formatPercent } from '../../collections';
-import { getGroupLocation, selectGroup, type BankQuestions } from '../locatedBank';
+import {
+  MEDIAN_PASSAGE_TOLERANCE,
+  MEDIAN_PASSAGE_WORD_COUNTS,
+} from '../../blueprint';
+import { formatShare } from '../../collections';
+import {
+  getGroupLocation,
+  selectGroup,
+  type BankQuestions,
+} from '../locatedBank';
 import { computeMedianPassageWordCount } from '../measurements';
 import { locateMessages, selectMessages, type BankRule } from '../rule';
 
@@ -10,13 +17,16 @@ export const passageMedians: BankRule<BankQuestions> = {
   findViolations: ({ questions }) =>
     SUBSKILLS.flatMap(subskill => {
       const expected = MEDIAN_PASSAGE_WORD_COUNTS[subskill];
-      const median = computeMedianPassageWordCount(selectGroup(questions, subskill));
+      const median = computeMedianPassageWordCount(
+        selectGroup(questions, subskill),
+      );
       return locateMessages(
         getGroupLocation(subskill),
         selectMessages([
           [
-            expected !== undefined && Math.abs(median - expected) > expected * MEDIAN_PASSAGE_TOLERANCE,
-            `the median passage has ${median} words; expected ${expected} within ${formatPercent(MEDIAN_PASSAGE_TOLERANCE)}`,
+            expected !== undefined &&
+              Math.abs(median - expected) > expected * MEDIAN_PASSAGE_TOLERANCE,
+            `the median passage has ${median} words; expected ${expected} within ${formatShare(MEDIAN_PASSAGE_TOLERANCE)}`,
           ],
         ]),
       );

@@ -1,5 +1,5 @@
 import { MAX_TOPIC_USE_COUNTS } from '../../blueprint';
-import { groupItems } from '../../collections';
+import { groupItems } from '../../../../src/domain/collections';
 import type { BankQuestions } from '../locatedBank';
 import { locateMessages, type BankRule } from '../rule';
 import { normalizePhrase } from '../text';
@@ -7,7 +7,12 @@ import { normalizePhrase } from '../text';
 export const topicRepeats: BankRule<BankQuestions> = {
   name: 'topic-repeats',
   findViolations: ({ questions }) =>
-    [...groupItems(questions, ({ section, topic }) => `${section} ${normalizePhrase(topic)}`).values()].flatMap(group =>
+    [
+      ...groupItems(
+        questions,
+        ({ section, topic }) => `${section} ${normalizePhrase(topic)}`,
+      ).values(),
+    ].flatMap(group =>
       group
         .filter(({ section }, index) => index >= MAX_TOPIC_USE_COUNTS[section])
         .flatMap(question =>

@@ -11,16 +11,30 @@ function listLabels(value: unknown, key: string): string[] {
   if (Array.isArray(value)) {
     return value.flatMap(item => listLabels(item, key));
   }
-  return typeof value === 'object' && value !== null ? Object.entries(value).flatMap(([childKey, child]) => listLabels(child, childKey)) : [];
+  return typeof value === 'object' && value !== null
+    ? Object.entries(value).flatMap(([childKey, child]) =>
+        listLabels(child, childKey),
+      )
+    : [];
 }
 
 export const plainLabels: Rule<Figure> = {
   name: 'figure-labels',
   findViolations: figure => [
     ...listLabels(figure, 'figure').flatMap(label => [
-      ...selectMessages([[/[\\*^]|<u>/.test(label), `label "${label}" is plain text and takes no markup`]]),
+      ...selectMessages([
+        [
+          /[\\*^]|<u>/.test(label),
+          `label "${label}" is plain text and takes no markup`,
+        ],
+      ]),
       ...findMissingGlyphs(label),
     ]),
-    ...selectMessages([['description' in figure && figure.description.trim() === '', 'description is empty']]),
+    ...selectMessages([
+      [
+        'description' in figure && figure.description.trim() === '',
+        'description is empty',
+      ],
+    ]),
   ],
 };

@@ -10,11 +10,17 @@ export const pointNames: Rule<Figure> = {
     const names = [
       ...Object.keys(figure.labelPositions),
       ...figure.dots,
-      ...[...figure.paths, ...figure.dashedPaths, ...figure.shadedPolygons].flat(),
+      ...[
+        ...figure.paths,
+        ...figure.dashedPaths,
+        ...figure.shadedPolygons,
+      ].flat(),
       ...figure.circles.map(circle => circle.center),
       ...figure.sides.flatMap(side => side.between),
       ...figure.angles.flatMap(angle => angle.at),
     ];
-    return [...new Set(names)].filter(name => !(name in figure.points)).map(name => `points has no entry "${name}"`);
+    return [...new Set(names)]
+      .filter(name => !(name in figure.points))
+      .map(name => `points has no entry "${name}"`);
   },
 };

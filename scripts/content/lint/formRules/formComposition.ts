@@ -1,11 +1,28 @@
 import { DOMAINS_BY_SECTION } from '../../../../src/domain/bank/taxonomy';
-import { FORM_DIFFICULTY_COUNTS, FORM_DIFFICULTY_TOLERANCE, FORM_DOMAIN_RANGES, FORM_NUMERIC_ENTRY_RANGES, FORM_QUESTION_COUNTS, isInRange, type Range } from '../../blueprint';
+import {
+  FORM_DIFFICULTY_COUNTS,
+  FORM_DIFFICULTY_TOLERANCE,
+  FORM_DOMAIN_RANGES,
+  FORM_NUMERIC_ENTRY_RANGES,
+  FORM_QUESTION_COUNTS,
+  isInRange,
+  type Range,
+} from '../../blueprint';
 import { listFormDomains, type ResolvedForm } from '../../forms/resolvedForm';
 import { countDifficulties } from '../measurements';
 import { selectMessages, type Rule } from '../rule';
 
-function findCountViolations(name: string, count: number, range: Range): string[] {
-  return selectMessages([[!isInRange(count, range), `${count} ${name}; expected ${[...new Set(range)].join('–')}`]]);
+function findCountViolations(
+  name: string,
+  count: number,
+  range: Range,
+): string[] {
+  return selectMessages([
+    [
+      !isInRange(count, range),
+      `${count} ${name}; expected ${[...new Set(range)].join('–')}`,
+    ],
+  ]);
 }
 
 export const formComposition: Rule<ResolvedForm> = {
@@ -14,13 +31,29 @@ export const formComposition: Rule<ResolvedForm> = {
     const { section, route, questions } = form;
     const domains = listFormDomains(form);
     return [
-      ...findCountViolations('questions', questions.length, [FORM_QUESTION_COUNTS[section], FORM_QUESTION_COUNTS[section]]),
-      ...DOMAINS_BY_SECTION[section].flatMap(domain => findCountViolations(`in ${domain}`, domains.filter(other => other === domain).length, FORM_DOMAIN_RANGES[domain])),
+      ...findCountViolations('questions', questions.length, [
+        FORM_QUESTION_COUNTS[section],
+        FORM_QUESTION_COUNTS[section],
+      ]),
+      ...DOMAINS_BY_SECTION[section].flatMap(domain =>
+        findCountViolations(
+          `in ${domain}`,
+          domains.filter(other => other === domain).length,
+          FORM_DOMAIN_RANGES[domain],
+        ),
+      ),
       ...countDifficulties(questions).flatMap(({ difficulty, count }) => {
         const expected = FORM_DIFFICULTY_COUNTS[section][route][difficulty];
-        return findCountViolations(difficulty, count, [expected - FORM_DIFFICULTY_TOLERANCE, expected + FORM_DIFFICULTY_TOLERANCE]);
+        return findCountViolations(difficulty, count, [
+          expected - FORM_DIFFICULTY_TOLERANCE,
+          expected + FORM_DIFFICULTY_TOLERANCE,
+        ]);
       }),
-      ...findCountViolations('numeric entry', questions.filter(question => question.answers).length, FORM_NUMERIC_ENTRY_RANGES[section]),
+      ...findCountViolations(
+        'numeric entry',
+        questions.filter(question => question.answers).length,
+        FORM_NUMERIC_ENTRY_RANGES[section],
+      ),
     ];
   },
 };

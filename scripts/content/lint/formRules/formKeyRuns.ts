@@ -10,5 +10,8 @@ export const formKeyRuns: Rule<ResolvedForm> = {
   findViolations: ({ questions }) =>
     listRunLengths(selectMultipleChoice(questions).map(getCorrectAnswer))
       .filter(length => length > FORM_MAX_RUN_LENGTH)
-      .map(length => `one key letter runs ${length} times; the maximum is ${FORM_MAX_RUN_LENGTH}`),
+      .map(
+        length =>
+          `one key letter runs ${length} times; the maximum is ${FORM_MAX_RUN_LENGTH}`,
+      ),
 };

@@ -1,4 +1,4 @@
-import { groupItems } from '../../collections';
+import { groupItems } from '../../../../src/domain/collections';
 import type { ResolvedForm } from '../../forms/resolvedForm';
 import type { Rule } from '../rule';
 import { normalizePhrase } from '../text';
@@ -8,5 +8,8 @@ export const formTopics: Rule<ResolvedForm> = {
   findViolations: ({ questions }) =>
     [...groupItems(questions, question => normalizePhrase(question.topic))]
       .filter(([, group]) => group.length > 1)
-      .map(([topic, group]) => `topic "${topic}" repeats in ${group.map(({ id }) => id).join(', ')}`),
+      .map(
+        ([topic, group]) =>
+          `topic "${topic}" repeats in ${group.map(({ id }) => id).join(', ')}`,
+      ),
 };

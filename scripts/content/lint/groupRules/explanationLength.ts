@@ -8,6 +8,11 @@ export const explanationLength: Rule<LocatedQuestion[]> = {
   name: 'explanation-length',
   findViolations(questions) {
     const median = computeMedianExplanationWordCount(questions);
-    return selectMessages([[median < MIN_MEDIAN_WORD_COUNT, `rationale and mistakes have a median of ${median} words; the minimum is ${MIN_MEDIAN_WORD_COUNT}`]]);
+    return selectMessages([
+      [
+        median < MIN_MEDIAN_WORD_COUNT,
+        `rationale and mistakes have a median of ${median} words; the minimum is ${MIN_MEDIAN_WORD_COUNT}`,
+      ],
+    ]);
   },
 };

@@ -1,12 +1,18 @@
-import { formatPercent } from '../../collections';
+import { formatShare } from '../../collections';
 import type { LocatedQuestion } from '../../loadContent';
-import { computeStrategyRate, hasSentenceChoices, STRATEGIES } from '../guessingStrategies';
+import {
+  computeStrategyRate,
+  hasSentenceChoices,
+  STRATEGIES,
+} from '../guessingStrategies';
 import { selectMessages, type Rule } from '../rule';
 
 /** The rate over fewer questions is dominated by chance. */
 const MIN_QUESTION_COUNT = 10;
 
-export function createGuessingRateRule(maxRate: number): Rule<LocatedQuestion[]> {
+export function createGuessingRateRule(
+  maxRate: number,
+): Rule<LocatedQuestion[]> {
   return {
     name: 'guessing-rate',
     findViolations(questions) {
@@ -16,10 +22,12 @@ export function createGuessingRateRule(maxRate: number): Rule<LocatedQuestion[]>
       }
       return selectMessages(
         STRATEGIES.map(strategy => {
-          const rate = Number(computeStrategyRate(sentenceQuestions, strategy).toFixed(6));
+          const rate = Number(
+            computeStrategyRate(sentenceQuestions, strategy).toFixed(6),
+          );
           return [
             rate > maxRate,
-            `strategy "${strategy}" scores ${formatPercent(rate, 1)} on ${sentenceQuestions.length} questions with sentence-length choices; the maximum is ${formatPercent(maxRate)}`,
+            `strategy "${strategy}" scores ${formatShare(rate, 1)} on ${sentenceQuestions.length} questions with sentence-length choices; the maximum is ${formatShare(maxRate)}`,
           ];
         }),
       );

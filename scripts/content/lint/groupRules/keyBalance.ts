@@ -9,6 +9,12 @@ export const keyBalance: Rule<LocatedQuestion[]> = {
   name: 'key-balance',
   findViolations(questions) {
     const total = selectMultipleChoice(questions).length;
-    return countKeyLetters(questions).flatMap(({ letter, count }) => findShareViolations(`key ${letter} (${count} of ${total})`, count / total, SHARE_RANGE));
+    return countKeyLetters(questions).flatMap(({ letter, count }) =>
+      findShareViolations(
+        `key ${letter} (${count} of ${total})`,
+        count / total,
+        SHARE_RANGE,
+      ),
+    );
   },
 };

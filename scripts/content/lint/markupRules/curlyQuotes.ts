@@ -3,5 +3,8 @@ import { extractProse, quoteMatches } from '../text';
 
 export const curlyQuotes: Rule<string> = {
   name: 'curly-quotes',
-  findViolations: markup => quoteMatches(extractProse(markup), /['"]/g).map(quote => `straight quote in ${quote}; use “ ” ‘ ’`),
+  findViolations: markup =>
+    quoteMatches(extractProse(markup), /['"]/g).map(
+      quote => `straight quote in ${quote}; use “ ” ‘ ’`,
+    ),
 };

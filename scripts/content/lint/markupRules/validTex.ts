@@ -3,7 +3,9 @@ import { selectMessages, type Rule } from '../rule';
 import { listTexExpressions } from '../text';
 
 /** Typesets the TeX in `markups` in advance, because typesetting is asynchronous. */
-export async function createValidTexRule(markups: readonly string[]): Promise<Rule<string>> {
+export async function createValidTexRule(
+  markups: readonly string[],
+): Promise<Rule<string>> {
   const errorsByTex = new Map<string, string | null>();
   for (const tex of new Set(markups.flatMap(listTexExpressions))) {
     errorsByTex.set(tex, await findTexError(tex));
@@ -13,7 +15,10 @@ export async function createValidTexRule(markups: readonly string[]): Promise<Ru
     findViolations: markup =>
       listTexExpressions(markup).flatMap(tex =>
         selectMessages([
-          [Boolean(errorsByTex.get(tex)), `"${tex}" does not typeset: ${errorsByTex.get(tex)}`],
+          [
+            Boolean(errorsByTex.get(tex)),
+            `"${tex}" does not typeset: ${errorsByTex.get(tex)}`,
+          ],
           [/(?<!\\)[%$]/.test(tex), `"${tex}" has an unescaped % or $`],
         ]),
       ),

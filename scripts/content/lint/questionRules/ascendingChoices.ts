@@ -12,7 +12,10 @@ export const ascendingChoices: Rule<LocatedQuestion> = {
     });
     return selectMessages([
       [
-        numbers.length === choices.length && listAdjacentPairs(numbers).some(([value, nextValue]) => value > nextValue),
+        numbers.length === choices.length &&
+          listAdjacentPairs(numbers).some(
+            ([value, nextValue]) => value > nextValue,
+          ),
         `numeric choices do not ascend: ${numbers.map(value => Number(value.toPrecision(6))).join(', ')}`,
       ],
     ]);

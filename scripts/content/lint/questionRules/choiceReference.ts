@@ -14,7 +14,10 @@ export const choiceReference: Rule<LocatedQuestion> = {
     return listExplanationFields(question).flatMap(([name, markup]) =>
       (extractProse(markup).match(CHOICE_REFERENCE_PATTERN) ?? [])
         .filter(reference => !prompt.includes(reference.toLowerCase()))
-        .map(reference => `${name} refers to a choice by letter or position: "${reference}"`),
+        .map(
+          reference =>
+            `${name} refers to a choice by letter or position: "${reference}"`,
+        ),
     );
   },
 };

@@ -1,8 +1,16 @@
-import { createChoices, createMathQuestion, createReadingQuestion, createTexChoices } from '../testFixtures';
+/** @jest-environment node */
+import {
+  createChoices,
+  createMathQuestion,
+  createReadingQuestion,
+  createTexChoices,
+} from '../testFixtures';
 import { distinctChoices } from './distinctChoices';
 
 function lintPair(...expressions: string[]): string[] {
-  return distinctChoices.findViolations(createMathQuestion({ choices: createTexChoices(expressions) }));
+  return distinctChoices.findViolations(
+    createMathQuestion({ choices: createTexChoices(expressions) }),
+  );
 }
 
 test.each([
@@ -14,7 +22,9 @@ test.each([
   ['x > 3', '-2x < -6'],
   ['1 < x < 3', 'x < 3, x > 1'],
 ])('rejects %s beside %s', (first, second) => {
-  expect(lintPair(first, second)).toEqual(['choice A and choice B are equal in value']);
+  expect(lintPair(first, second)).toEqual([
+    'choice A and choice B are equal in value',
+  ]);
 });
 
 test.each([
@@ -33,5 +43,7 @@ test.each([
 
 test('rejects identical text but not text that differs in punctuation', () => {
   const choices = createChoices(['1990,', '1990', 'oak', 'oak']);
-  expect(distinctChoices.findViolations(createReadingQuestion({ choices }))).toEqual(['choice C and choice D are identical']);
+  expect(
+    distinctChoices.findViolations(createReadingQuestion({ choices })),
+  ).toEqual(['choice C and choice D are identical']);
 });

@@ -13,15 +13,23 @@ function evaluateAnswer(answer: string): number {
 
 function isEnterable(answer: string): boolean {
   const value = evaluateAnswer(answer);
-  const decimals = [0, 1, 2, 3, 4].map(fractionDigits => value.toFixed(fractionDigits).replace(/^(-?)0\./, '$1.')).filter(decimal => Number(decimal) !== 0);
-  return [answer, ...decimals].some(entry => gradeNumericEntry(entry, [answer]).status === 'correct');
+  const decimals = [0, 1, 2, 3, 4]
+    .map(fractionDigits =>
+      value.toFixed(fractionDigits).replace(/^(-?)0\./, '$1.'),
+    )
+    .filter(decimal => Number(decimal) !== 0);
+  return [answer, ...decimals].some(
+    entry => gradeNumericEntry(entry, [answer]).status === 'correct',
+  );
 }
 
 function findAnswerViolations(answer: string): string[] {
   if (!EXACT_NUMBER_PATTERN.test(answer)) {
     return [`answer "${answer}" is not an integer, decimal or fraction`];
   }
-  return isEnterable(answer) ? [] : [`no form of answer "${answer}" fits the entry field`];
+  return isEnterable(answer)
+    ? []
+    : [`no form of answer "${answer}" fits the entry field`];
 }
 
 export const enterableAnswers: Rule<LocatedQuestion> = {
@@ -29,7 +37,9 @@ export const enterableAnswers: Rule<LocatedQuestion> = {
   findViolations: ({ answers = [] }) => [
     ...answers.flatMap(findAnswerViolations),
     ...listPairs(answers)
-      .filter(([first, second]) => areNumbersEqual(evaluateAnswer(first), evaluateAnswer(second)))
+      .filter(([first, second]) =>
+        areNumbersEqual(evaluateAnswer(first), evaluateAnswer(second)),
+      )
       .map(([first, second]) => `answers "${first}" and "${second}" are equal`),
   ],
 };

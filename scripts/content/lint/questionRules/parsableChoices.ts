@@ -10,7 +10,10 @@ export const parsableChoices: Rule<LocatedQuestion> = {
       ? selectMessages(
           choices.map((choice, index) => {
             const { error } = parseChoiceValue(choice);
-            return [error !== undefined, `${getChoiceName(index)} cannot be evaluated (${error}); give it a value in mathjs syntax`];
+            return [
+              error !== undefined,
+              `${getChoiceName(index)} cannot be evaluated (${error}); give it a value in mathjs syntax`,
+            ];
           }),
         )
       : [],

@@ -9,8 +9,16 @@ export const passageLength: Rule<LocatedQuestion> = {
     if (passage === undefined) {
       return [];
     }
-    const range: Range = [25, subskill === 'Cross-Text Connections' ? 160 : 150];
+    const range: Range = [
+      25,
+      subskill === 'Cross-Text Connections' ? 160 : 150,
+    ];
     const wordCount = countWords(passage);
-    return selectMessages([[!isInRange(wordCount, range), `passage has ${wordCount} words; expected ${range.join('–')}`]]);
+    return selectMessages([
+      [
+        !isInRange(wordCount, range),
+        `passage has ${wordCount} words; expected ${range.join('–')}`,
+      ],
+    ]);
   },
 };

@@ -8,6 +8,11 @@ export const rationaleLength: Rule<LocatedQuestion> = {
   name: 'rationale-length',
   findViolations({ rationale }) {
     const wordCount = countWords(rationale);
-    return selectMessages([[wordCount < MIN_WORD_COUNT, `rationale has ${wordCount} words (a TeX expression is one); the minimum is ${MIN_WORD_COUNT}`]]);
+    return selectMessages([
+      [
+        wordCount < MIN_WORD_COUNT,
+        `rationale has ${wordCount} words (a TeX expression is one); the minimum is ${MIN_WORD_COUNT}`,
+      ],
+    ]);
   },
 };
