@@ -1,0 +1,36 @@
+import type { MathTable } from '../../src/domain/bank/mathLayout';
+import type { Question } from '../../src/domain/bank/types';
+
+export interface GalleryRequest {
+  questions: Question[];
+  math: MathTable;
+  width: number;
+  colorScheme: 'light' | 'dark';
+  showsRationales: boolean;
+}
+
+export interface LayoutFinding {
+  id: string;
+  rule: 'overflow' | 'label-clipped' | 'label-overlap' | 'render-error';
+  message: string;
+}
+
+export interface SheetRegion {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface GalleryApi {
+  /** Replaces the page's questions and resolves once their layout is stable. */
+  renderQuestions(request: GalleryRequest): Promise<LayoutFinding[]>;
+  /** Arranges the rendered questions in columns and returns the page region of each contact sheet. */
+  arrangeSheets(width: number): SheetRegion[];
+}
+
+declare global {
+  interface Window {
+    questionGallery: GalleryApi;
+  }
+}

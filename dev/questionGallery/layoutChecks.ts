@@ -1,0 +1,99 @@
+import type { LayoutFinding } from './galleryApi';
+
+type Problem = Omit<LayoutFinding, 'id'>;
+
+const TOLERANCE = 1;
+/** A drawing that is wider than its container is scaled down. Below this factor its labels are hard to read. */
+const MIN_DRAWING_SCALE = 0.85;
+/** The extent of a label above and below its baseline, in em. */
+const LABEL_ASCENT = 0.68;
+const LABEL_DESCENT = 0.08;
+
+function findOverflow(part: HTMLElement): Problem[] {
+  const { left, right } = part.getBoundingClientRect();
+  const excess = Math.max(
+    ...[...part.querySelectorAll('div, svg')].map(element => {
+      const bounds = element.getBoundingClientRect();
+      return Math.max(bounds.right - right, left - bounds.left);
+    }),
+    0,
+  );
+  const message = `content is ${Math.ceil(excess)} px too wide`;
+  return excess > TOLERANCE ? [{ rule: 'overflow', message }] : [];
+}
+
+/** Returns the corners of the label's rectangle, which may be rotated, in viewport coordinates. */
+function getLabelCorners(label: SVGTextElement): DOMPoint[] {
+  const { x, width } = label.getBBox();
+  const baseline = label.y.baseVal.getItem(0).value;
+  const fontSize = parseFloat(getComputedStyle(label).fontSize);
+  const top = baseline - LABEL_ASCENT * fontSize;
+  const bottom = baseline + LABEL_DESCENT * fontSize;
+  const matrix = label.getScreenCTM() ?? undefined;
+  return [
+    new DOMPoint(x, top),
+    new DOMPoint(x + width, top),
+    new DOMPoint(x + width, bottom),
+    new DOMPoint(x, bottom),
+  ].map(corner => corner.matrixTransform(matrix));
+}
+
+/** Returns whether all of `points` are outside one edge of the clockwise convex `polygon`. */
+function hasSeparatingEdge(polygon: DOMPoint[], points: DOMPoint[]): boolean {
+  return polygon.some((from, index) => {
+    const to = polygon[(index + 1) % polygon.length] ?? from;
+    return points.every(
+      ({ x, y }) =>
+        (to.x - from.x) * (y - from.y) <= (to.y - from.y) * (x - from.x),
+    );
+  });
+}
+
+function findLabelProblems(svg: SVGSVGElement): Problem[] {
+  const bounds = svg.getBoundingClientRect();
+  const labels = [...svg.querySelectorAll('text')].map(label => ({
+    text: label.textContent,
+    corners: getLabelCorners(label),
+  }));
+  const problems: Problem[] = [];
+  const scale = bounds.width / svg.viewBox.baseVal.width;
+  if (labels.length > 0 && scale < MIN_DRAWING_SCALE) {
+    const message = `the drawing fits only at ${Math.round(scale * 100)}% of its size`;
+    problems.push({ rule: 'overflow', message });
+  }
+  labels.forEach(({ text, corners }, index) => {
+    const isClipped = corners.some(
+      ({ x, y }) =>
+        Math.max(bounds.left - x, x - bounds.right) > TOLERANCE ||
+        Math.max(bounds.top - y, y - bounds.bottom) > TOLERANCE,
+    );
+    if (isClipped) {
+      problems.push({ rule: 'label-clipped', message: `"${text}" is clipped` });
+    }
+    for (const other of labels.slice(index + 1)) {
+      if (
+        !hasSeparatingEdge(corners, other.corners) &&
+        !hasSeparatingEdge(other.corners, corners)
+      ) {
+        const message = `"${text}" overlaps "${other.text}"`;
+        problems.push({ rule: 'label-overlap', message });
+      }
+    }
+  });
+  return problems;
+}
+
+/** Measures the parts of the question card in `section`, whose id is the question's. */
+export function findLayoutProblems(section: HTMLElement): LayoutFinding[] {
+  return [...section.querySelectorAll<HTMLElement>('[data-testid]')].flatMap(
+    part =>
+      [
+        ...findOverflow(part),
+        ...[...part.querySelectorAll('svg')].flatMap(findLabelProblems),
+      ].map(({ rule, message }) => ({
+        id: section.id,
+        rule,
+        message: `${part.dataset.testid}: ${message}`,
+      })),
+  );
+}
