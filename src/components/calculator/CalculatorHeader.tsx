@@ -97,12 +97,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   handle: {
     position: 'absolute',
-    top: 6,
+    top: 5,
     alignSelf: 'center',
     width: 36,
     height: SPACING.xs,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.surfaceSunken,
+    backgroundColor: colors.borderStrong,
+    opacity: 0.45,
   },
   row: {
     flexDirection: 'row',

@@ -170,7 +170,6 @@ export default function CalculatorSheet({
         onClose={onClose}
       />
       <View
-        testID="calculator-body"
         onLayout={handleBodyLayout}
         style={[styles.fill, hasTwoColumns && styles.columns]}
       >

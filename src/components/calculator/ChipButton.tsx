@@ -41,8 +41,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.xs,
   },
   chip: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm + 2,
+    paddingVertical: 2,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },

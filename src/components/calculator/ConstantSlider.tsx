@@ -54,7 +54,6 @@ export function ConstantSlider({
   }
 
   const pan = usePanGesture({
-    testID: `slider-${letter}`,
     runOnJS: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onActivate: () => setDragStartValue(value),
@@ -75,18 +74,25 @@ export function ConstantSlider({
   });
   const gesture = useCompetingGestures(pan, tap);
 
+  const valueLabel = (
+    <AppText numberOfLines={1} maxScale={1.3} style={styles.value}>
+      {valueText}
+    </AppText>
+  );
+
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={`${valueText}. Type a value`}
-        disabled={!onTypeValue}
-        onPress={onTypeValue}
-        style={styles.valueButton}
-      >
-        <AppText numberOfLines={1} maxScale={1.3} style={styles.value}>
-          {valueText}
-        </AppText>
-      </Touchable>
+      {onTypeValue ? (
+        <Touchable
+          aria-label={`${valueText}. Type a value`}
+          onPress={onTypeValue}
+          style={styles.valueBox}
+        >
+          {valueLabel}
+        </Touchable>
+      ) : (
+        <View style={styles.valueBox}>{valueLabel}</View>
+      )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
@@ -132,7 +138,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  valueButton: {
+  valueBox: {
     minWidth: 76,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

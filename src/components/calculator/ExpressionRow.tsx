@@ -1,5 +1,5 @@
-import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import Table2 from 'lucide-react-native/icons/table-2';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Table from 'lucide-react-native/icons/table';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
@@ -95,7 +95,7 @@ export function ExpressionRow({
         />
         {isActive && (
           <IconButton
-            icon={KeyboardOff}
+            icon={ChevronDown}
             label="Hide keypad"
             color="textMuted"
             size={18}
@@ -104,7 +104,7 @@ export function ExpressionRow({
         )}
         {expression?.kind === 'function' && (
           <IconButton
-            icon={Table2}
+            icon={Table}
             label={`Table for expression ${rowNumber}`}
             color="textMuted"
             size={18}

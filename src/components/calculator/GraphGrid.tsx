@@ -13,6 +13,8 @@ import { useThemeColors } from '../../theme/appearance';
 import { FONTS, SPACING, TEXT_VARIANTS } from '../../theme/tokens';
 
 const LABEL_FONT_SIZE = TEXT_VARIANTS.footnote.fontSize;
+/** Clears a marked point on the axis. */
+const LABEL_OFFSET = 6;
 
 interface GraphGridProps {
   projection: Projection;
@@ -35,6 +37,27 @@ export function GraphGrid({ projection, hiddenMargin }: GraphGridProps) {
     ].join('');
   const isLabeled = ({ label, value }: GridLine) =>
     label !== null && value !== 0;
+  const getLabelWidth = ({ label }: GridLine) =>
+    (label?.length ?? 0) * LABEL_CHARACTER_WIDTH;
+  const isClipped = (pixel: number, extent: number, length: number) =>
+    [hiddenMargin, length - hiddenMargin].some(
+      edge => Math.abs(pixel - edge) < extent / 2,
+    );
+  const xLabels = grid.x.filter(
+    line =>
+      isLabeled(line) && !isClipped(line.pixel, getLabelWidth(line), width),
+  );
+  const yLabels = grid.y.filter(
+    line => isLabeled(line) && !isClipped(line.pixel, LABEL_FONT_SIZE, height),
+  );
+  const baselineBelowAxis = origin.y + LABEL_OFFSET + LABEL_FONT_SIZE;
+  const xLabelBaseline = clampNumber(
+    baselineBelowAxis > height - inset
+      ? origin.y - LABEL_OFFSET
+      : baselineBelowAxis,
+    inset + LABEL_FONT_SIZE,
+    height - inset,
+  );
   const labelProps = {
     fill: colors.textMuted,
     fontFamily: FONTS.medium,
@@ -53,34 +76,30 @@ export function GraphGrid({ projection, hiddenMargin }: GraphGridProps) {
         d={formatLines(line => line.value === 0)}
         stroke={colors.textMuted}
       />
-      {grid.x.filter(isLabeled).map(({ pixel, label }) => (
+      {xLabels.map(({ pixel, label }) => (
         <Text
           key={label}
           x={pixel}
-          y={clampNumber(
-            origin.y + LABEL_FONT_SIZE + SPACING.xs,
-            inset + LABEL_FONT_SIZE,
-            height - inset,
-          )}
+          y={xLabelBaseline}
           textAnchor="middle"
           {...labelProps}
         >
           {label}
         </Text>
       ))}
-      {grid.y.filter(isLabeled).map(({ pixel, label }) => (
+      {yLabels.map(line => (
         <Text
-          key={label}
+          key={line.label}
           x={clampNumber(
-            origin.x - SPACING.xs,
-            inset + (label?.length ?? 0) * LABEL_CHARACTER_WIDTH,
+            origin.x - LABEL_OFFSET,
+            inset + getLabelWidth(line),
             width - inset,
           )}
-          y={pixel + LABEL_FONT_SIZE / 3}
+          y={line.pixel + LABEL_FONT_SIZE / 3}
           textAnchor="end"
           {...labelProps}
         >
-          {label}
+          {line.label}
         </Text>
       ))}
     </>
