@@ -53,8 +53,7 @@ function LabelText({ label, color }: { label: FigureLabel; color: string }) {
           key={index}
           fontFamily={italic ? FONTS.serifItalic : FONTS.serif}
         >
-          {/* Native SVG text trims an ordinary space at the end of a span. */}
-          {text.replace(/^ | $/g, '\u00a0')}
+          {text}
         </TSpan>
       ))}
     </Text>

@@ -83,7 +83,10 @@ function drawArrow(builder: DrawingBuilder, tip: Point, direction: number) {
   ]);
 }
 
-/** Labels ticks on the side of the axis at `direction`. A label that a curve crosses shifts or changes side. */
+/**
+ * Labels ticks on the side of the axis at `direction`. A label that a graph crosses shifts or
+ * changes side. It is omitted if it crowds another label or could hide an intersection.
+ */
 function drawTickLabels(
   builder: DrawingBuilder,
   ticks: readonly Tick[],
@@ -95,19 +98,30 @@ function drawTickLabels(
       continue;
     }
     const size = getLabelSize(label, TICK_STYLE);
-    const getCenterAt = (shift: number, side: number) =>
-      offsetLabel(getAnchor(position + shift), side, TICK_LABEL_GAP, size);
-    const box = expandBox(createBox(getCenterAt(0, direction), ...size), 1);
-    if (builder.labels.some(other => areOverlapping(box, other.box))) {
-      continue;
-    }
-    const candidates = [direction, direction + Math.PI].flatMap(side =>
-      [0, -2, 2, -4, 4].map(shift => ({
-        center: getCenterAt(shift, side),
-        cost: 8 * Math.abs(shift) + (side === direction ? 0 : 50),
-      })),
+    const getCenterAt = (shift: number, side: number) => {
+      const gap = TICK_LABEL_GAP + (side === direction ? 0 : 2);
+      return offsetLabel(getAnchor(position + shift), side, gap, size);
+    };
+    const box = expandBox(createBox(getCenterAt(0, direction), ...size), 3, 1);
+    const candidates = [direction, direction + Math.PI]
+      .flatMap(side =>
+        [0, -2, 2, -4, 4].map(shift => ({
+          center: getCenterAt(shift, side),
+          cost: 8 * Math.abs(shift) + (side === direction ? 0 : 50),
+        })),
+      )
+      .filter(
+        ({ center }) =>
+          builder.countGraphCrossings(
+            expandBox(createBox(center, ...size), 1),
+          ) < 2,
+      );
+    const isCrowded = builder.labels.some(other =>
+      areOverlapping(box, other.box),
     );
-    placeLabel(builder, label, TICK_STYLE, candidates);
+    if (candidates.length > 0 && !isCrowded) {
+      placeLabel(builder, label, TICK_STYLE, candidates);
+    }
   }
 }
 

@@ -2,6 +2,8 @@
 export type Point = readonly [number, number];
 export type Segment = readonly [Point, Point];
 
+type Interval = [start: number, end: number];
+
 export interface Box {
   left: number;
   top: number;
@@ -127,12 +129,12 @@ export function getCorners({ left, top, right, bottom }: Box): Point[] {
   ];
 }
 
-export function expandBox(box: Box, margin: number): Box {
+export function expandBox(box: Box, marginX: number, marginY = marginX): Box {
   return {
-    left: box.left - margin,
-    top: box.top - margin,
-    right: box.right + margin,
-    bottom: box.bottom + margin,
+    left: box.left - marginX,
+    top: box.top - marginY,
+    right: box.right + marginX,
+    bottom: box.bottom + marginY,
   };
 }
 
@@ -149,7 +151,7 @@ export function areOverlapping(first: Box, second: Box): boolean {
 export function findIntervalInBox(
   [from, to]: Segment,
   box: Box,
-): [number, number] | undefined {
+): Interval | undefined {
   let entry = 0;
   let exit = 1;
   for (let dimension = 0; dimension < 2; dimension += 1) {
@@ -168,45 +170,55 @@ export function findIntervalInBox(
   return entry < exit ? [entry, exit] : undefined;
 }
 
-/** Returns the continuous parts of `polyline` that are inside `box`. */
-export function clipPolyline(polyline: readonly Point[], box: Box): Point[][] {
+/** Keeps the intervals that `getIntervals` returns for each segment, and joins those that touch. */
+function selectParts(
+  polyline: readonly Point[],
+  getIntervals: (segment: Segment) => Interval[],
+): Point[][] {
   const parts: Point[][] = [];
   let openPart: Point[] | undefined;
   for (const segment of getSegments(polyline)) {
-    const interval = findIntervalInBox(segment, box);
-    if (interval !== undefined) {
-      if (openPart === undefined) {
-        openPart = [interpolatePoint(segment, interval[0])];
+    const intervals = getIntervals(segment);
+    for (const [start, end] of intervals) {
+      if (openPart === undefined || start > 0) {
+        openPart = [interpolatePoint(segment, start)];
         parts.push(openPart);
       }
-      openPart.push(interpolatePoint(segment, interval[1]));
+      openPart.push(interpolatePoint(segment, end));
     }
-    if (interval === undefined || interval[1] < 1) {
+    if (!intervals.some(([, end]) => end === 1)) {
       openPart = undefined;
     }
   }
   return parts;
 }
 
-/** Returns the parts of `segment` that are outside every one of `boxes`. */
+/** Returns the continuous parts of `polyline` that are inside `box`. */
+export function clipPolyline(polyline: readonly Point[], box: Box): Point[][] {
+  return selectParts(polyline, segment => {
+    const interval = findIntervalInBox(segment, box);
+    return interval === undefined ? [] : [interval];
+  });
+}
+
+/** Returns the continuous parts of `polyline` that are outside every one of `boxes`. */
 export function subtractBoxes(
-  segment: Segment,
+  polyline: readonly Point[],
   boxes: readonly Box[],
-): Segment[] {
-  const hiddenIntervals = boxes
-    .map(box => findIntervalInBox(segment, box))
-    .filter(interval => interval !== undefined)
-    .sort((first, second) => first[0] - second[0]);
-  const parts: Segment[] = [];
-  let start = 0;
-  for (const [entry, exit] of [...hiddenIntervals, [1, 1] as const]) {
-    if (entry > start) {
-      parts.push([
-        interpolatePoint(segment, start),
-        interpolatePoint(segment, entry),
-      ]);
+): Point[][] {
+  return selectParts(polyline, segment => {
+    const hiddenIntervals = boxes
+      .map(box => findIntervalInBox(segment, box))
+      .filter(interval => interval !== undefined)
+      .sort((first, second) => first[0] - second[0]);
+    const intervals: Interval[] = [];
+    let start = 0;
+    for (const [entry, exit] of [...hiddenIntervals, [1, 1] as const]) {
+      if (entry > start) {
+        intervals.push([start, entry]);
+      }
+      start = Math.max(start, exit);
     }
-    start = Math.max(start, exit);
-  }
-  return parts;
+    return intervals;
+  });
 }

@@ -1,4 +1,5 @@
 import {
+  clipPolyline,
   createBox,
   expandBox,
   getBounds,
@@ -33,12 +34,19 @@ const LAYER_NAMES = [
 ] as const;
 export type LayerName = (typeof LAYER_NAMES)[number];
 
+const GRAPH_LAYERS: readonly LayerName[] = ['line', 'dashedLine'];
+/** A stroke of these layers has a gap where it passes a label, which keeps the label legible on any background. */
+const INTERRUPTED_LAYERS: readonly LayerName[] = ['grid', ...GRAPH_LAYERS];
+
 export const FONT_SIZES = { small: 11, tick: 12, caption: 13, label: 15 };
 export const LINE_HEIGHT_RATIO = 1.25;
 /** The height of a label's box, and the distance from its center to the baseline, in em. */
 const TEXT_HEIGHT_RATIO = 0.86;
 const BASELINE_RATIO = 0.32;
 const PADDING = 3;
+/** The offsets of a vinculum from the advance of the √ glyph and from the label's center line, in em. */
+const VINCULUM_OFFSET: Point = [-0.05, -0.44];
+const RADICAND_PATTERN = /√([\d.]+|\([^)]*\)|[a-z])/g;
 
 export interface LabelStyle {
   fontSize: number;
@@ -130,9 +138,22 @@ export class DrawingBuilder {
     const corners = getCorners(createBox([centerX, 0], width, height)).map(
       transformOffset,
     );
+    const displayedText = replaceMinusSigns(text, notation);
+    for (const match of displayedText.matchAll(RADICAND_PATTERN)) {
+      const getVinculumPoint = (length: number) =>
+        transformOffset([
+          centerX -
+            width / 2 +
+            estimateTextWidth(displayedText.slice(0, length), fontSize) +
+            VINCULUM_OFFSET[0] * fontSize,
+          VINCULUM_OFFSET[1] * fontSize,
+        ]);
+      const ends = [match.index + 1, match.index + match[0].length];
+      this.addPolyline('thinLine', ends.map(getVinculumPoint));
+    }
     this.extremePoints.push(...corners);
     this.labels.push({
-      runs: splitIntoRuns(replaceMinusSigns(text, notation), notation),
+      runs: splitIntoRuns(displayedText, notation),
       origin: transformOffset([0, fontSize * BASELINE_RATIO]),
       fontSize,
       anchor,
@@ -148,6 +169,13 @@ export class DrawingBuilder {
       this.addLabel(line, [x, top + (index + 0.5) * lineHeight], { fontSize }),
     );
     return top + lines.length * lineHeight;
+  }
+
+  /** Returns the number of times that a graph passes through `box`. */
+  countGraphCrossings(box: Box): number {
+    return this.shapes
+      .filter(shape => GRAPH_LAYERS.includes(shape.layer))
+      .flatMap(shape => clipPolyline(shape.outline, box)).length;
   }
 
   getContentBounds(): Box {
@@ -177,13 +205,18 @@ export class DrawingBuilder {
 
   private getPathData(layer: LayerName): string[] {
     const shapes = this.shapes.filter(shape => shape.layer === layer);
-    if (layer === 'grid') {
-      // Grid lines are interrupted at labels, which keeps labels legible on any background.
-      const labelBoxes = this.labels.map(label => expandBox(label.box, 1));
-      const visibleSegments = shapes
-        .flatMap(shape => getSegments(shape.outline))
-        .flatMap(segment => subtractBoxes(segment, labelBoxes));
-      return [visibleSegments.map(formatPolyline).join('')];
+    if (INTERRUPTED_LAYERS.includes(layer)) {
+      // Only a horizontal stroke needs the wide margin, without which it reads as a minus sign.
+      const getMasks = (outline: readonly Point[]) => {
+        const marginX = outline.every(([, y]) => y === outline[0]?.[1])
+          ? 4
+          : 0.5;
+        return this.labels.map(label => expandBox(label.box, marginX, 0.5));
+      };
+      const parts = shapes.flatMap(({ outline }) =>
+        subtractBoxes(outline, getMasks(outline)),
+      );
+      return [parts.map(formatPolyline).join('')];
     }
     const pathData = shapes.map(shape => shape.data);
     // Regions are translucent and stay separate, so that their intersection is darker.

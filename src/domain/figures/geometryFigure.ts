@@ -210,7 +210,7 @@ export function fitGeometry(figure: Geometry, width: number): DrawingBuilder {
   const shapeWidth = right - left;
   let scale = Math.min(
     Math.min(MAX_SHAPE_WIDTH, width - 40) / shapeWidth,
-    MAX_SHAPE_HEIGHT / (bottom - top),
+    Math.min(MAX_SHAPE_HEIGHT, width * 0.75) / (bottom - top),
   );
   let builder = drawScaledFigure(scaleFigure(figure, scale));
   for (let attempt = 1; attempt < MAX_FIT_ATTEMPTS; attempt += 1) {

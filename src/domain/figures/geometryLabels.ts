@@ -132,14 +132,14 @@ export function drawSideLabel(
       (Math.abs(Math.cos(normal)) * width +
         Math.abs(Math.sin(normal)) * height) /
       2;
-    return [0, 4, 9].flatMap(extraGap =>
+    return [0, -2, 4, 9].flatMap(extraGap =>
       [0.5, 0.42, 0.58, 0.34, 0.66, 0.26, 0.74].map(ratio => ({
         center: movePoint(
           interpolatePoint(side, ratio),
           normal,
           halfExtent + SIDE_GAP + extraGap,
         ),
-        cost: cost + 90 * Math.abs(ratio - 0.5) + 1.2 * extraGap,
+        cost: cost + 90 * Math.abs(ratio - 0.5) + 1.2 * Math.abs(extraGap),
       })),
     );
   });

@@ -52,13 +52,13 @@ export function getSurroundingCandidates(
   gap: number,
   size: Point,
 ): LabelCandidate[] {
-  return [0, 5, 11].flatMap(extraGap =>
-    Array.from({ length: 16 }, (_, index) => {
-      const direction = preferredDirection + (index * FULL_TURN) / 16;
+  return [0, 3, 6, 10, 15].flatMap(extraGap =>
+    Array.from({ length: 24 }, (_, index) => {
+      const direction = preferredDirection + (index * FULL_TURN) / 24;
       const deviation = Math.abs(getRotation(preferredDirection, direction));
       return {
         center: offsetLabel(anchor, direction, gap + extraGap, size),
-        cost: 4 * deviation + 2 * extraGap,
+        cost: 4 * deviation + 1.5 * extraGap,
       };
     }),
   );

@@ -10,7 +10,7 @@ export type LabelNotation = 'math' | 'prose';
 
 /** Upper bounds of the advance widths in the serif fonts, in em. */
 const CHARACTERS_BY_WIDTH: [number, string][] = [
-  [0.25, ' ′'],
+  [0.25, ' \u00a0\u202f′'],
   [0.31, ".,:;!|’‘'ijl"],
   [0.35, '()[]/-°t'],
   [0.39, 'IJf²³"'],
@@ -165,8 +165,16 @@ export function formatNumber(value: number, groupsThousands = true): string {
   return value < 0 && digits !== '0' ? `−${grouped}` : grouped;
 }
 
-/** Formats the values of one axis, omitting the thousands separator when all could be years. */
+/** Formats the values of one axis with equally many decimals, and without separators if all could be years. */
 export function formatAxisValues(values: readonly number[]): string[] {
   const areYears = values.every(value => value >= 1400 && value <= 2200);
-  return values.map(value => formatNumber(value, !areYears));
+  const parts = values.map(value => formatNumber(value, !areYears).split('.'));
+  const decimalCount = Math.max(
+    ...parts.map(([, decimals = '']) => decimals.length),
+  );
+  return parts.map(([whole = '', decimals = '']) =>
+    decimalCount === 0 || (whole === '0' && decimals === '')
+      ? whole
+      : `${whole}.${decimals.padEnd(decimalCount, '0')}`,
+  );
 }

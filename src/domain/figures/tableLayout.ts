@@ -118,7 +118,7 @@ export function layoutTable(
       density => computeSum(getWidths(density, measure)) <= availableWidth,
     );
   const fittingDensity =
-    findDensity(DENSITIES.slice(0, 1), 'max') ??
+    findDensity(DENSITIES.slice(0, 3), 'max') ??
     findDensity(DENSITIES.slice(1, 3), 'body') ??
     findDensity(DENSITIES.slice(2), 'min');
   const density = fittingDensity ?? DENSITIES[2];

@@ -48,7 +48,6 @@ export function createTicks(
   scale: Scale,
   orientation: 'horizontal' | 'vertical',
 ): Tick[] {
-  const labels = formatAxisValues(values);
   const getExtent = (label: string) =>
     orientation === 'horizontal'
       ? estimateMaxWidth([label], FONT_SIZES.tick)
@@ -59,13 +58,14 @@ export function createTicks(
     const roundIndex = values.findIndex(value =>
       isMultiple(value, step * stride),
     );
-    return values.map((value, index) => ({
+    const labelledValues = values.filter(
+      (_, index) => (index - Math.max(0, roundIndex)) % stride === 0,
+    );
+    const labels = formatAxisValues(labelledValues);
+    return values.map(value => ({
       value,
       position: scale(value),
-      label:
-        (index - Math.max(0, roundIndex)) % stride === 0
-          ? labels[index]
-          : undefined,
+      label: labels[labelledValues.indexOf(value)],
     }));
   }
 
