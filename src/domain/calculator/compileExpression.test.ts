@@ -124,6 +124,9 @@ describe('results', () => {
     ['2^x+1=1', 'No real solutions found'],
     ['x^2/(x-2)=4/(x-2)', 'x = −2'],
     ['1/(x-2)=0', 'No real solutions found'],
+    ['1/x=5000', 'x = 0.0002'],
+    ['2/(x-3)=-400', 'x = 599/200 = 2.995'],
+    ['1/(x-50)=1000', 'x = 50001/1000 = 50.001'],
     ['2x+3>7', 'Boundary: x = 2'],
     ['x=4', null],
   ])('formats %s', (source, expected) => {

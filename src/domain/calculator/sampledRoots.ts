@@ -15,6 +15,8 @@ export interface Extremum {
 const TANGENCY_TOLERANCE = 1e-9;
 /** The same at a domain edge, where a square root magnifies rounding error. */
 const EDGE_TOLERANCE = 1e-6;
+/** A sample is searched for nearby roots if its neighbors exceed it by this ratio. A root beside a pole rises little. */
+const MIN_RELATIVE_RISE = 1e-6;
 /** Differences between samples below this relative size are rounding error. */
 const NOISE_TOLERANCE = 1e-13;
 
@@ -110,13 +112,12 @@ export function findSampledRoots(
     const input = start + (index - 1) * step;
     const product = current * next;
     if (product > 0) {
-      // A minimum can reach zero only if the neighbors rise steeply in proportion to it.
       const previousRatio = previous / current;
       const nextRatio = next / current;
       if (
         previousRatio > 1 &&
         nextRatio >= 1 &&
-        previousRatio + nextRatio > 2.1
+        previousRatio + nextRatio > 2 + MIN_RELATIVE_RISE
       ) {
         roots.push(...findRootsNearMinimum(evaluate, input, step));
       }
