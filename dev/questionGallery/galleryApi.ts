@@ -1,9 +1,8 @@
-import type { MathTable } from '../../src/domain/bank/mathLayout';
-import type { Question } from '../../src/domain/bank/types';
+import type { Bank } from '../../src/services/bankLoader';
 
 export interface GalleryRequest {
-  questions: Question[];
-  math: MathTable;
+  /** The questions to render. JSON cannot hold the map of them. */
+  bank: Omit<Bank, 'questionsById'>;
   width: number;
   colorScheme: 'light' | 'dark';
   showsRationales: boolean;

@@ -3,7 +3,7 @@ import type { LayoutFinding } from './galleryApi';
 type Problem = Omit<LayoutFinding, 'id'>;
 
 const TOLERANCE = 1;
-/** A drawing that is wider than its container is scaled down. Below this factor its labels are hard to read. */
+/** A drawing that is wider than its container is scaled down. Below this factor it is hard to read. */
 const MIN_DRAWING_SCALE = 0.85;
 /** The extent of a label above and below its baseline, in em. */
 const LABEL_ASCENT = 0.68;
@@ -49,6 +49,17 @@ function hasSeparatingEdge(polygon: DOMPoint[], points: DOMPoint[]): boolean {
   });
 }
 
+function findShrinkage(svg: SVGSVGElement): Problem[] {
+  const { width, height } = svg.getBoundingClientRect();
+  const viewBox = svg.viewBox.baseVal;
+  // A figure's view box is in px. Math has font units and keeps its full-size height.
+  const isFigure = svg.querySelector('text') !== null;
+  const fullScale = isFigure ? 1 : height / viewBox.height;
+  const scale = width / viewBox.width / fullScale;
+  const message = `a drawing or expression fits only at ${Math.round(scale * 100)}% of its size`;
+  return scale < MIN_DRAWING_SCALE ? [{ rule: 'overflow', message }] : [];
+}
+
 function findLabelProblems(svg: SVGSVGElement): Problem[] {
   const bounds = svg.getBoundingClientRect();
   const labels = [...svg.querySelectorAll('text')].map(label => ({
@@ -56,11 +67,6 @@ function findLabelProblems(svg: SVGSVGElement): Problem[] {
     corners: getLabelCorners(label),
   }));
   const problems: Problem[] = [];
-  const scale = bounds.width / svg.viewBox.baseVal.width;
-  if (labels.length > 0 && scale < MIN_DRAWING_SCALE) {
-    const message = `the drawing fits only at ${Math.round(scale * 100)}% of its size`;
-    problems.push({ rule: 'overflow', message });
-  }
   labels.forEach(({ text, corners }, index) => {
     const isClipped = corners.some(
       ({ x, y }) =>
@@ -89,7 +95,10 @@ export function findLayoutProblems(section: HTMLElement): LayoutFinding[] {
     part =>
       [
         ...findOverflow(part),
-        ...[...part.querySelectorAll('svg')].flatMap(findLabelProblems),
+        ...[...part.querySelectorAll('svg')].flatMap(svg => [
+          ...findShrinkage(svg),
+          ...findLabelProblems(svg),
+        ]),
       ].map(({ rule, message }) => ({
         id: section.id,
         rule,

@@ -1,7 +1,6 @@
 import { flushSync } from 'react-dom';
 import { createRoot, type Root } from 'react-dom/client';
 import { BankContext } from '../../src/hooks/useBank';
-import { createBank } from '../../src/services/bankLoader';
 import { AppearanceContext } from '../../src/theme/appearance';
 import type { GalleryRequest, LayoutFinding, SheetRegion } from './galleryApi';
 import { findLayoutProblems } from './layoutChecks';
@@ -36,11 +35,12 @@ async function waitForStableLayout() {
 }
 
 async function renderQuestions(request: GalleryRequest) {
-  const { questions, math, width, colorScheme, showsRationales } = request;
-  const bank = createBank(
-    { questions, forms: [], flashcards: [], referenceSheet: [] },
-    math,
-  );
+  const { width, colorScheme, showsRationales } = request;
+  const { questions } = request.bank;
+  const bank = {
+    ...request.bank,
+    questionsById: new Map(questions.map(question => [question.id, question])),
+  };
   const appearance = { colorScheme, fontScale: 1, readingScale: 1 };
   const renderErrors: LayoutFinding[] = [];
   await Promise.all([...document.fonts].map(font => font.load()));

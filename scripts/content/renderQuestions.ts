@@ -66,7 +66,7 @@ runCommand(async () => {
   const pathsById = new Map(
     entries.map(({ path, question }) => [question.id, path]),
   );
-  const { questions, math } = await buildQuestionBank(
+  const bank = await buildQuestionBank(
     entries
       .map(entry => entry.question)
       .filter(
@@ -74,6 +74,7 @@ runCommand(async () => {
           !options.figures || question.figure || question.choiceFigures,
       ),
   );
+  const { questions } = bank;
 
   const browser = await launchChromium();
   try {
@@ -84,8 +85,10 @@ runCommand(async () => {
       : createSheetWriter(page, sheetName, width);
     for (let start = 0; start < questions.length; start += QUESTIONS_PER_PAGE) {
       const request: GalleryRequest = {
-        questions: questions.slice(start, start + QUESTIONS_PER_PAGE),
-        math,
+        bank: {
+          ...bank,
+          questions: questions.slice(start, start + QUESTIONS_PER_PAGE),
+        },
         width,
         colorScheme: options.dark ? 'dark' : 'light',
         showsRationales: options.rationales,
