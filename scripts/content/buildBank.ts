@@ -18,6 +18,7 @@ async function buildBank(): Promise<void> {
   const codeFingerprint = hashFiles([
     ...listFiles('scripts/content', '.ts'),
     ...listFiles('src/domain/bank', '.ts'),
+    ...listFiles('src/domain/search', '.ts'),
     ...listFiles('src/assets/fonts', '.ttf'),
     'package-lock.json',
   ]);
@@ -30,10 +31,10 @@ async function buildBank(): Promise<void> {
   const { loadSourceContent } = await import('./bankBuild/loadSourceContent');
   const { compileContent, createManifest } =
     await import('./bankBuild/compileBank');
-  const { content, math } = await compileContent(
+  const { content, math, search } = await compileContent(
     loadSourceContent(codeFingerprint),
   );
-  const outputs = { math, content, manifest: createManifest(content) };
+  const outputs = { math, content, search, manifest: createManifest(content) };
   for (const [name, output] of Object.entries(outputs)) {
     writeFileIfChanged(
       join(OUTPUT_DIRECTORY, `${name}.json`),

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { BRAND_MARK } from '../../src/theme/brandMark';
 import { LIGHT_THEME_COLORS } from '../../src/theme/colors';
 import { launchChromium } from '../browser/launchChromium';
 import { PROJECT_DIRECTORY } from './runCommand';
@@ -10,12 +11,8 @@ const { accent, onEmphasis, surfaceEmphasis } = LIGHT_THEME_COLORS;
 
 // All paths use a 40 × 40 viewport.
 const VIEWPORT_SIZE = 40;
-const STROKE_WIDTH = 4.4;
-const LINE_PATH = 'M8,29 L16,21 L21,25 L31,12';
-const DOT_PATH = 'M27.3,12 a3.7,3.7 0 1,0 7.4,0 a3.7,3.7 0 1,0 -7.4,0 Z';
+const { strokeWidth, linePath, dotPath, roundedSquarePath } = BRAND_MARK;
 const SQUARE_PATH = 'M0,0 H40 V40 H0 Z';
-const ROUNDED_SQUARE_PATH =
-  'M11,0 H29 A11,11 0 0,1 40,11 V29 A11,11 0 0,1 29,40 H11 A11,11 0 0,1 0,29 V11 A11,11 0 0,1 11,0 Z';
 
 const LAUNCH_LOGO_SIZE = 96;
 /** Keeps the mark inside the 66 dp safe circle of a 108 dp adaptive icon. */
@@ -43,11 +40,11 @@ const VECTOR_DRAWABLES: Record<string, IconStyle> = {
   },
   'drawable/launch_logo.xml': {
     size: LAUNCH_LOGO_SIZE,
-    backgroundPath: ROUNDED_SQUARE_PATH,
+    backgroundPath: roundedSquarePath,
   },
   'mipmap-anydpi/ic_launcher.xml': {
     size: 48,
-    backgroundPath: ROUNDED_SQUARE_PATH,
+    backgroundPath: roundedSquarePath,
   },
 };
 
@@ -55,11 +52,11 @@ const PNG_IMAGES: Record<string, IconStyle> = {
   'AppIcon.appiconset/AppIcon.png': { size: 1024, backgroundPath: SQUARE_PATH },
   'LaunchLogo.imageset/LaunchLogo@2x.png': {
     size: 2 * LAUNCH_LOGO_SIZE,
-    backgroundPath: ROUNDED_SQUARE_PATH,
+    backgroundPath: roundedSquarePath,
   },
   'LaunchLogo.imageset/LaunchLogo@3x.png': {
     size: 3 * LAUNCH_LOGO_SIZE,
-    backgroundPath: ROUNDED_SQUARE_PATH,
+    backgroundPath: roundedSquarePath,
   },
 };
 
@@ -78,10 +75,10 @@ function createVectorDrawable({
     android:width="${size}dp" android:height="${size}dp"
     android:viewportWidth="${VIEWPORT_SIZE}" android:viewportHeight="${VIEWPORT_SIZE}">${background}
     <group android:pivotX="${pivot}" android:pivotY="${pivot}" android:scaleX="${scale}" android:scaleY="${scale}">
-        <path android:strokeColor="${lineColor}" android:strokeWidth="${STROKE_WIDTH}"
+        <path android:strokeColor="${lineColor}" android:strokeWidth="${strokeWidth}"
             android:strokeLineCap="round" android:strokeLineJoin="round"
-            android:pathData="${LINE_PATH}" />
-        <path android:fillColor="${onEmphasis}" android:pathData="${DOT_PATH}" />
+            android:pathData="${linePath}" />
+        <path android:fillColor="${onEmphasis}" android:pathData="${dotPath}" />
     </group>
 </vector>
 `;
@@ -90,8 +87,8 @@ function createVectorDrawable({
 function createSvg({ backgroundPath }: IconStyle): string {
   return `<svg viewBox="0 0 ${VIEWPORT_SIZE} ${VIEWPORT_SIZE}" style="position: fixed; inset: 0">
     <path d="${backgroundPath}" fill="${surfaceEmphasis}" />
-    <path d="${LINE_PATH}" fill="none" stroke="${accent}" stroke-width="${STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round" />
-    <path d="${DOT_PATH}" fill="${onEmphasis}" />
+    <path d="${linePath}" fill="none" stroke="${accent}" stroke-width="${strokeWidth}" stroke-linecap="round" stroke-linejoin="round" />
+    <path d="${dotPath}" fill="${onEmphasis}" />
   </svg>`;
 }
 

@@ -52,6 +52,10 @@ function scaleToInteger(
   return Math.sign(scaled) * roundMagnitude(Math.abs(scaled));
 }
 
+export function isEntryTooLong(entry: string): boolean {
+  return countUnsignedLength(normalizeEntry(entry)) > MAX_UNSIGNED_LENGTH;
+}
+
 /** Returns the student-facing reason that `entry` is not a valid answer, or null if it is valid. */
 export function findEntryError(entry: string): string | null {
   const normalized = normalizeEntry(entry);
@@ -65,7 +69,7 @@ export function findEntryError(entry: string): string | null {
   if (/[^\d./-]/.test(normalized)) {
     return 'Use only digits, a decimal point, a slash or a minus sign.';
   }
-  if (countUnsignedLength(normalized) > MAX_UNSIGNED_LENGTH) {
+  if (isEntryTooLong(entry)) {
     return 'Answers can have up to 5 characters, or 6 with a minus sign.';
   }
   if (normalized.lastIndexOf('-') > 0) {

@@ -2,6 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { RootStackParams } from '../navigation/routes';
 
-export function useRootNavigation(): NativeStackNavigationProp<RootStackParams> {
-  return useNavigation() as unknown as NativeStackNavigationProp<RootStackParams>;
+export function useRootNavigation() {
+  return useNavigation<NativeStackNavigationProp<RootStackParams>>();
 }

@@ -33,7 +33,7 @@ export type RootStackParams = {
   DomainMastery: { domain: Domain };
   History: undefined;
   Settings: undefined;
-  Plans: undefined;
+  ChangePlan: undefined;
   Legal: { documentName: LegalDocumentName };
 };
 

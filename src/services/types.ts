@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { Reminder } from '../domain/reminders';
 import type { Bank } from './bankLoader';
 import type { Billing } from './billing';
@@ -30,10 +31,15 @@ export interface WakeLock {
   setEnabled(isEnabled: boolean): void;
 }
 
+export interface ScreenReader {
+  moveFocus(element: HostInstance): void;
+}
+
 export interface Services {
   billing: Billing;
   clock: Clock;
   reminders: Reminders;
+  screenReader: ScreenReader;
   storage: KeyValueStorage;
   wakeLock: WakeLock;
   loadBank(): Promise<Bank>;

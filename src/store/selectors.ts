@@ -1,3 +1,7 @@
+import {
+  getCurrentModule,
+  getResponse,
+} from '../domain/session/sessionQueries';
 import type { Session } from '../domain/session/sessionSchema';
 import type { QuestionProgress } from '../domain/study/questionFilter';
 import type { StudyState } from './storeCore';
@@ -21,5 +25,19 @@ export function selectSession(
       : undefined;
   return (
     state.activeSessions.find(session => session.id === sessionId) ?? ended
+  );
+}
+
+/** The questions of active sessions whose answers the student must not see yet. */
+export function selectRunningQuestionIds(
+  state: StudyState,
+): ReadonlySet<string> {
+  const modules = state.activeSessions
+    .map(getCurrentModule)
+    .filter(module => !module.submitted);
+  return new Set(
+    modules.flatMap(module =>
+      module.questionIds.filter(id => getResponse(module, id).grade === null),
+    ),
   );
 }

@@ -1,5 +1,7 @@
+import { createSeededRandom } from '../domain/random';
 import {
   createSession,
+  type DrillPlan,
   type SessionPlan,
 } from '../domain/session/createSession';
 import type { SessionContext } from '../domain/session/sessionContext';
@@ -9,20 +11,34 @@ import {
 } from '../domain/session/sessionMachine';
 import { findConflictingSession } from '../domain/session/sessionQueries';
 import type { Session } from '../domain/session/sessionSchema';
-import { isQuestionSeen } from '../domain/study/questionFilter';
+import { createDrillPlan, type DrillRequest } from '../domain/study/drillPlans';
+import {
+  excludeQuestions,
+  isQuestionSeen,
+} from '../domain/study/questionFilter';
 import { applySessionTransition } from '../domain/study/studyRecords';
 import { applySessionLifecycle } from '../domain/study/summaries';
 import type { Bank } from '../services/bankLoader';
 import { getSessionKey } from './persistence/storageFormat';
-import { selectQuestionProgress } from './selectors';
+import { selectQuestionProgress, selectRunningQuestionIds } from './selectors';
 import type { StoreCore } from './storeCore';
 
 export type StartResult =
   | { status: 'started'; sessionId: string }
-  | { status: 'conflict'; session: Session };
+  | { status: 'conflict'; session: Session }
+  | { status: 'empty' };
 
 export function createSessionActions({ store, commit, getNow }: StoreCore) {
-  function createContext(bank: Bank): SessionContext {
+  function requireBank(): Bank {
+    const { bank } = store.getState();
+    if (bank === null) {
+      throw new Error('The bank is unavailable while the app is locked');
+    }
+    return bank;
+  }
+
+  function createContext(): SessionContext {
+    const bank = requireBank();
     const state = store.getState();
     const progress = selectQuestionProgress(state);
     return {
@@ -44,7 +60,7 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
     if (previous === undefined || state.bank === null) {
       return;
     }
-    const context = createContext(state.bank);
+    const context = createContext();
     const next = transitionSession(previous, event, context);
     const today = context.now.date;
     const records = applySessionTransition(
@@ -63,17 +79,37 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
     );
   }
 
+  function planDrill(request: DrillRequest): DrillPlan {
+    const state = store.getState();
+    const now = getNow();
+    return createDrillPlan(request, {
+      availableQuestions: excludeQuestions(
+        requireBank().questions,
+        selectRunningQuestionIds(state),
+      ),
+      progress: selectQuestionProgress(state),
+      recentByDomain: state.summaries.recentByDomain,
+      reviewItems: state.reviewItems,
+      today: now.date,
+      random: createSeededRandom(now.timeMs + state.summaries.lastSequence),
+    });
+  }
+
   function startSession(plan: SessionPlan): StartResult {
-    const { bank, settings, summaries, activeSessions } = store.getState();
-    if (bank === null) {
-      throw new Error(
-        `Cannot start a session of type ${plan.type} while the app is locked`,
+    const { settings, summaries, activeSessions } = store.getState();
+    if ('questions' in plan && plan.questions.length === 0) {
+      const practice = activeSessions.find(
+        session => session.type !== 'fullTest',
       );
+      // The running practice session may hold the questions that the plan lacks.
+      return practice
+        ? { status: 'conflict', session: practice }
+        : { status: 'empty' };
     }
     const session = createSession(
       plan,
       settings.timeMultiplier,
-      createContext(bank),
+      createContext(),
     );
     const conflict = findConflictingSession(activeSessions, session);
     if (conflict !== undefined) {
@@ -86,7 +122,7 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
     return { status: 'started', sessionId: session.id };
   }
 
-  return { dispatchSessionEvent, startSession };
+  return { dispatchSessionEvent, planDrill, startSession };
 }
 
 export type SessionActions = ReturnType<typeof createSessionActions>;

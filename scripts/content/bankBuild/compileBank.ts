@@ -7,6 +7,10 @@ import type {
 } from '../../../src/domain/bank/types';
 import { SECTIONS } from '../../../src/domain/bank/taxonomy';
 import {
+  buildSearchIndex,
+  type SearchIndex,
+} from '../../../src/domain/search/searchIndex';
+import {
   createBank,
   type Bank,
   type BundledContent,
@@ -28,10 +32,10 @@ function addPolylines(figure: Figure): Figure {
   return { ...figure, curves };
 }
 
-/** Adds what the app cannot compute: sampled curves and typeset math. */
+/** Adds what the app cannot compute: sampled curves, typeset math and the search index. */
 export async function compileContent(
   source: BundledContent,
-): Promise<{ content: BundledContent; math: MathTable }> {
+): Promise<{ content: BundledContent; math: MathTable; search: SearchIndex }> {
   const content = {
     ...source,
     questions: source.questions.map(question => ({
@@ -44,18 +48,19 @@ export async function compileContent(
       figure: entry.figure && addPolylines(entry.figure),
     })),
   };
-  return { content, math: await buildMathTable(collectTex(content)) };
+  const math = await buildMathTable(collectTex(content));
+  return { content, math, search: buildSearchIndex(content.questions, math) };
 }
 
 /** Returns a bank of only `questions`, without writing the bundled files. */
 export async function buildQuestionBank(questions: Question[]): Promise<Bank> {
-  const { content, math } = await compileContent({
+  const { content, math, search } = await compileContent({
     questions,
     forms: [],
     flashcards: [],
     referenceSheet: [],
   });
-  return createBank(content, math);
+  return createBank(content, math, search);
 }
 
 export function createManifest({

@@ -10,6 +10,7 @@ import { FigureView } from './FigureView';
 const bank = createBank(
   { questions: [], forms: [], flashcards: [], referenceSheet: [] },
   createMathTable([]),
+  { textsById: {}, vocabulary: [] },
 );
 const AXIS = { min: -5, max: 5, step: 1 };
 const PLANE = figureSchema.parse({

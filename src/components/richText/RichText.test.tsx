@@ -31,6 +31,7 @@ const math = createMathTable([
 const bank = createBank(
   { questions: [], forms: [], flashcards: [], referenceSheet: [] },
   math,
+  { textsById: {}, vocabulary: [] },
 );
 
 function renderWithBank(element: ReactElement) {

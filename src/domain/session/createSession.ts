@@ -1,10 +1,11 @@
-import { SECTION_NAMES, type Section } from '../bank/taxonomy';
+import type { Section } from '../bank/taxonomy';
 import type { ModuleForm, Question } from '../bank/types';
 import { SECOND_MS } from '../calendar';
 import { SECTION_RULES } from '../scoring';
 import { selectForm } from './formSelection';
 import type { SessionContext } from './sessionContext';
 import type { Session, SessionModule, SessionType } from './sessionSchema';
+import { describeForm } from './sessionTitles';
 
 export interface DrillPlan {
   type: Exclude<SessionType, 'fullTest' | 'module'>;
@@ -17,12 +18,6 @@ export type SessionPlan =
   | { type: 'fullTest' }
   | { type: 'module'; section: Section; route: ModuleForm['route'] }
   | DrillPlan;
-
-export const FORM_NAMES = {
-  none: 'Module 1',
-  easy: 'Module 2 · Easier',
-  hard: 'Module 2 · Harder',
-} as const;
 
 export function computeTestPaceMs(
   questions: readonly Pick<Question, 'section'>[],
@@ -98,7 +93,7 @@ function resolvePlan(
       };
     case 'module':
       return {
-        title: `${SECTION_NAMES[plan.section]} · ${FORM_NAMES[plan.route]}`,
+        title: describeForm(plan),
         module: createFormModule(
           plan.section,
           plan.route,

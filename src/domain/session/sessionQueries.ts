@@ -78,18 +78,6 @@ export function listSectionModules(
   return session.modules.filter(module => module.form?.section === section);
 }
 
-/** The questions of running sessions whose answers the student must not see yet. */
-export function collectUngradedQuestionIds(
-  activeSessions: readonly Session[],
-): Set<string> {
-  const items = activeSessions.flatMap(listSessionItems);
-  return new Set(
-    items
-      .filter(item => !item.module.submitted && item.response.grade === null)
-      .map(item => item.questionId),
-  );
-}
-
 /**
  * Returns the session that must end before `candidate` can run. One full test
  * and one practice session may be active, with one timer between them.

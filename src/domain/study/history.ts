@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { isCorrectResponse, listSessionItems } from '../session/sessionQueries';
+import { isCorrectResponse } from '../session/sessionQueries';
+import { listResultItems } from '../session/sessionReport';
 import { SESSION_TYPES, type Session } from '../session/sessionSchema';
 import { sortSessions } from './summaries';
 
@@ -12,7 +13,6 @@ const historyEntrySchema = z.object({
   date: z.iso.date(),
   isAbandoned: z.boolean(),
   correctCount: z.int(),
-  answeredCount: z.int(),
   questionCount: z.int(),
   totalScore: z.int().nullable(),
 });
@@ -36,7 +36,7 @@ export function appendHistoryEntry(
   if (session.ending === null) {
     return pages;
   }
-  const responses = listSessionItems(session).map(item => item.response);
+  const responses = listResultItems(session).map(item => item.response);
   const entry: HistoryEntry = {
     sessionId: session.id,
     type: session.type,
@@ -44,7 +44,6 @@ export function appendHistoryEntry(
     date: session.ending.date,
     isAbandoned: session.status === 'abandoned',
     correctCount: responses.filter(isCorrectResponse).length,
-    answeredCount: responses.filter(response => response.isAnswered).length,
     questionCount: responses.length,
     totalScore: session.scores?.total ?? null,
   };

@@ -71,3 +71,12 @@ export function filterQuestions(
         statuses.some(status => hasStatus(progress, question.id, status))),
   );
 }
+
+export function excludeQuestions(
+  questions: readonly Question[],
+  excludedIds: ReadonlySet<string>,
+): readonly Question[] {
+  return excludedIds.size === 0
+    ? questions
+    : questions.filter(question => !excludedIds.has(question.id));
+}

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import NativeStoreBilling from '../../../specs/NativeStoreBilling';
 import NativeWakeLock from '../../../specs/NativeWakeLock';
@@ -21,6 +21,10 @@ export function createPhoneServices(databaseName = 'upslope'): Services {
     }),
     clock,
     reminders: createPhoneReminders(clock),
+    screenReader: {
+      moveFocus: element =>
+        AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+    },
     storage: createPhoneStorage(createAsyncStorage(databaseName)),
     wakeLock: NativeWakeLock,
     loadBank,

@@ -1,0 +1,101 @@
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FeedbackProvider } from './components/FeedbackProvider';
+import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { useFeedback } from './hooks/useFeedback';
+import { useReminderSchedule } from './hooks/useReminderSchedule';
+import { StudyStoreContext, useStudyState } from './hooks/useStudyStore';
+import { RootNavigator } from './navigation/RootNavigator';
+import { LaunchScreen } from './screens/system/LaunchScreen';
+import { RenderErrorBoundary } from './screens/system/RenderErrorBoundary';
+import { StorageNotices } from './screens/system/StorageNotices';
+import type { Services } from './services/types';
+import { createStudyStore } from './store/createStudyStore';
+import { AppearanceContext } from './theme/appearance';
+import { layout } from './theme/layout';
+
+function AppearanceProvider({
+  fontScale,
+  children,
+}: {
+  fontScale: number;
+  children: ReactNode;
+}) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { theme, readingScale } = useStudyState(state => ({
+    theme: state.settings.theme,
+    readingScale: state.settings.readingScale,
+  }));
+  const colorScheme = theme === 'system' ? systemScheme : theme;
+  const appearance = useMemo(
+    () => ({ colorScheme, fontScale, readingScale }),
+    [colorScheme, fontScale, readingScale],
+  );
+  return (
+    <AppearanceContext value={appearance}>
+      <StatusBar
+        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      {children}
+    </AppearanceContext>
+  );
+}
+
+function BackgroundTasks() {
+  const { showToast } = useFeedback();
+  useAppLifecycle();
+  useReminderSchedule(
+    useCallback(
+      () => showToast('Couldn’t update your reminders.'),
+      [showToast],
+    ),
+  );
+  return null;
+}
+
+function AppContent() {
+  const loadStatus = useStudyState(state => state.loadStatus);
+  if (loadStatus !== 'ready') {
+    return <LaunchScreen status={loadStatus} />;
+  }
+  return (
+    <FeedbackProvider>
+      <BackgroundTasks />
+      <StorageNotices>
+        <RenderErrorBoundary>
+          <RootNavigator />
+        </RenderErrorBoundary>
+      </StorageNotices>
+    </FeedbackProvider>
+  );
+}
+
+interface UpslopeAppProps {
+  services: Services;
+  /** The system font scale. */
+  fontScale: number;
+}
+
+/** Requires safe-area insets from a provider above it. */
+export function UpslopeApp({ services, fontScale }: UpslopeAppProps) {
+  const [studyStore] = useState(() => createStudyStore(services));
+  useEffect(() => {
+    studyStore.actions.launch();
+  }, [studyStore]);
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <StudyStoreContext value={studyStore}>
+        <AppearanceProvider fontScale={fontScale}>
+          <AppContent />
+        </AppearanceProvider>
+      </StudyStoreContext>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+
+export function SectionHeading({ title }: { title: string }) {
+  return (
+    <AppText role="heading" variant="heading" style={styles.heading}>
+      {title}
+    </AppText>
+  );
+}
+
+/** A small uppercase label above a card's content. */
+export function Overline({
+  text,
+  color = 'textMuted',
+}: {
+  text: string;
+  color?: ColorName;
+}) {
+  return (
+    <AppText
+      variant="captionStrong"
+      color={color}
+      maxScale={1.5}
+      style={styles.overline}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACING.sm },
+  overline: { textTransform: 'uppercase', letterSpacing: 0.7 },
+});

@@ -1,0 +1,30 @@
+import { AccuracyRow } from '../../components/MeterBar';
+import { formatPercent } from '../../domain/format';
+import {
+  computeMastery,
+  MIN_MASTERY_ANSWER_COUNT,
+} from '../../domain/study/mastery';
+
+export function MasteryRow({
+  label,
+  signedWeights = [],
+  onPress,
+}: {
+  label: string;
+  signedWeights?: readonly number[];
+  onPress: () => void;
+}) {
+  const mastery = computeMastery(signedWeights);
+  const value =
+    mastery === null
+      ? `${MIN_MASTERY_ANSWER_COUNT - signedWeights.length} to go`
+      : formatPercent(mastery);
+  return (
+    <AccuracyRow
+      label={label}
+      value={value}
+      accuracy={mastery}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,161 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
+import type { LocalDate } from '../../domain/calendar';
+import { formatLocalDate } from '../../domain/format';
+import { useThemeColors } from '../../theme/appearance';
+import { FONTS } from '../../theme/tokens';
+
+const CHART_HEIGHT = 170;
+const PLOT_TOP = 22;
+const PLOT_BOTTOM = CHART_HEIGHT - 24;
+const SIDE_MARGIN = 24;
+const SCORE_MARGIN = 40;
+const MIN_LABEL_SPACING = 56;
+const MIN_MARKER_SPACING = 14;
+
+export interface TrendPoint {
+  date: LocalDate;
+  score: number;
+}
+
+function describeTrend(points: readonly TrendPoint[], target: number): string {
+  const scores = points.map(point => point.score);
+  const latest = `Latest score ${scores[scores.length - 1]}. Target ${target}.`;
+  return points.length === 1
+    ? latest
+    : `Scores on ${points.length} tests, starting at ${scores[0]}, with a best of ${Math.max(...scores)}. ${latest}`;
+}
+
+export function TrendChart({
+  points,
+  target,
+}: {
+  points: readonly TrendPoint[];
+  target: number;
+}) {
+  const colors = useThemeColors();
+  const [width, setWidth] = useState(0);
+  const scores = points.map(point => point.score);
+  const minScore = Math.min(target, ...scores) - SCORE_MARGIN;
+  const maxScore = Math.max(target, ...scores);
+  const spacing = (width - 2 * SIDE_MARGIN) / Math.max(1, points.length - 1);
+  const getX = (index: number) =>
+    points.length === 1 ? width / 2 : SIDE_MARGIN + index * spacing;
+  const getY = (score: number) =>
+    PLOT_BOTTOM -
+    ((score - minScore) / (maxScore - minScore)) * (PLOT_BOTTOM - PLOT_TOP);
+  const linePath = scores
+    .map(
+      (score, index) =>
+        `${index === 0 ? 'M' : 'L'}${getX(index)},${getY(score)}`,
+    )
+    .join('');
+  // Counting from the end guarantees that the latest test is labelled.
+  const labelStride = Math.max(1, Math.ceil(MIN_LABEL_SPACING / spacing));
+  const isLabelled = (index: number) =>
+    (points.length - 1 - index) % labelStride === 0;
+  const plottedPoints = points.map((point, index) => ({
+    ...point,
+    index,
+    x: getX(index),
+    y: getY(point.score),
+  }));
+  const labelFont = {
+    fontFamily: FONTS.semiBold,
+    fontSize: 11,
+    textAnchor: 'middle',
+  } as const;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeTrend(points, target)}
+      style={styles.chart}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Svg width={width} height={CHART_HEIGHT}>
+          <Path
+            d={`${linePath}V${PLOT_BOTTOM}H${getX(0)}Z`}
+            fill={colors.accentMuted}
+          />
+          <Line
+            x1={0}
+            x2={width}
+            y1={PLOT_BOTTOM}
+            y2={PLOT_BOTTOM}
+            stroke={colors.border}
+          />
+          <Line
+            x1={0}
+            x2={width}
+            y1={getY(target)}
+            y2={getY(target)}
+            stroke={colors.borderStrong}
+            strokeDasharray={[4, 4]}
+          />
+          <Path
+            d={linePath}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={2.2}
+            strokeLinejoin="round"
+          />
+          {plottedPoints
+            .filter(
+              ({ index }) => spacing >= MIN_MARKER_SPACING || isLabelled(index),
+            )
+            .map(({ index, x, y }) => (
+              <Circle
+                key={index}
+                cx={x}
+                cy={y}
+                r={4.5}
+                fill={colors.accent}
+                stroke={colors.text}
+                strokeWidth={2}
+              />
+            ))}
+          {plottedPoints
+            .filter(({ index }) => isLabelled(index))
+            .flatMap(({ index, x, y, score, date }) => [
+              <SvgText
+                key={`halo-${index}`}
+                {...labelFont}
+                x={x}
+                y={y - 10}
+                stroke={colors.surface}
+                strokeWidth={4}
+                strokeLinejoin="round"
+                fill={colors.surface}
+              >
+                {score}
+              </SvgText>,
+              <SvgText
+                key={`score-${index}`}
+                {...labelFont}
+                x={x}
+                y={y - 10}
+                fill={colors.text}
+              >
+                {score}
+              </SvgText>,
+              <SvgText
+                key={`date-${index}`}
+                {...labelFont}
+                x={x}
+                y={CHART_HEIGHT - 6}
+                fill={colors.textMuted}
+              >
+                {formatLocalDate(date, 'short')}
+              </SvgText>,
+            ])}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });

@@ -1,0 +1,153 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FooterBar } from '../../components/FooterBar';
+import { IconButton } from '../../components/IconButton';
+import { PageBackground } from '../../components/PageBackground';
+import { BookmarkButton } from '../../components/question/BookmarkButton';
+import { RemovedQuestion } from '../../components/question/RemovedQuestion';
+import { TopBar } from '../../components/TopBar';
+import type { Question } from '../../domain/bank/types';
+import { listSessionItems } from '../../domain/session/sessionQueries';
+import type { Session } from '../../domain/session/sessionSchema';
+import { listSimilarQuestions } from '../../domain/study/drillPlans';
+import { isQuestionSeen } from '../../domain/study/questionFilter';
+import { useAvailableQuestions } from '../../hooks/useAvailableQuestions';
+import { useBank } from '../../hooks/useBank';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSessionLauncher } from '../../hooks/useSessionLauncher';
+import {
+  useQuestionProgress,
+  useStudyActions,
+  useStudyState,
+} from '../../hooks/useStudyStore';
+import { selectRunningQuestionIds } from '../../store/selectors';
+import { layout } from '../../theme/layout';
+import { ReviewedQuestion, type AnswerVisibility } from './ReviewedQuestion';
+
+interface QuestionPagerProps {
+  questionIds: readonly string[];
+  initialIndex: number;
+  session?: Session;
+}
+
+function PracticeButton({
+  question,
+  visibility,
+}: {
+  question: Question;
+  visibility: AnswerVisibility;
+}) {
+  const { launchDrill } = useSessionLauncher();
+  const { showToast } = useFeedback();
+  const availableQuestions = useAvailableQuestions();
+  const progress = useQuestionProgress();
+
+  function startSimilarQuestion() {
+    if (
+      listSimilarQuestions(question, availableQuestions, progress).length === 0
+    ) {
+      showToast('You’ve seen every question like this one.');
+    } else {
+      launchDrill({ kind: 'similar', question });
+    }
+  }
+
+  return visibility === 'hidden' ? (
+    <Button
+      label="Try it"
+      onPress={() => launchDrill({ kind: 'single', question })}
+      style={layout.fill}
+    />
+  ) : (
+    <Button
+      label="Try a similar one"
+      variant="secondary"
+      onPress={startSimilarQuestion}
+      style={layout.fill}
+    />
+  );
+}
+
+export function QuestionPager({
+  questionIds,
+  initialIndex,
+  session,
+}: QuestionPagerProps) {
+  const navigation = useRootNavigation();
+  const { revealQuestion } = useStudyActions();
+  const [index, setIndex] = useState(initialIndex);
+  const questionId = questionIds[index] ?? '';
+  const question = useBank().questionsById.get(questionId);
+  const item =
+    session &&
+    listSessionItems(session).find(
+      candidate => candidate.questionId === questionId,
+    );
+  const isSeen = isQuestionSeen(useQuestionProgress(), questionId);
+  const isRunning = useStudyState(state =>
+    selectRunningQuestionIds(state).has(questionId),
+  );
+  const openVisibility = isSeen || item !== undefined ? 'shown' : 'hidden';
+  const visibility = isRunning ? 'withheld' : openVisibility;
+  const isLast = index === questionIds.length - 1;
+
+  // Results can show the answer to a question that the student never opened.
+  useEffect(() => {
+    if (visibility === 'shown' && !isSeen) {
+      revealQuestion(questionId);
+    }
+  }, [visibility, isSeen, revealQuestion, questionId]);
+
+  return (
+    <PageBackground isPlain>
+      <TopBar
+        title={item ? `Question ${item.questionNumber}` : 'Question'}
+        onBack={navigation.goBack}
+        action={question && <BookmarkButton questionId={questionId} />}
+      />
+      {question ? (
+        <ReviewedQuestion
+          key={questionId}
+          question={question}
+          item={item}
+          visibility={visibility}
+          onReveal={() => revealQuestion(questionId)}
+        />
+      ) : (
+        <RemovedQuestion />
+      )}
+      <FooterBar>
+        <View style={layout.spreadRow}>
+          <IconButton
+            icon={ChevronLeft}
+            variant="muted"
+            label="Previous question"
+            isDisabled={index === 0}
+            onPress={() => setIndex(index - 1)}
+          />
+          {question && !isRunning && (
+            <PracticeButton question={question} visibility={visibility} />
+          )}
+          {session ? (
+            <Button
+              label={isLast ? 'Done' : 'Next'}
+              onPress={isLast ? navigation.goBack : () => setIndex(index + 1)}
+            />
+          ) : (
+            <IconButton
+              icon={ChevronRight}
+              variant="muted"
+              label="Next question"
+              isDisabled={isLast}
+              onPress={() => setIndex(index + 1)}
+            />
+          )}
+        </View>
+      </FooterBar>
+    </PageBackground>
+  );
+}

@@ -1,0 +1,16 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+
+/** Calls `onBackAttempt` in place of Android's back action. The returned function really leaves. */
+export function useLeaveGuard(onBackAttempt: () => void): () => void {
+  const navigation = useRootNavigation();
+  const [isLeaving, setIsLeaving] = useState(false);
+  usePreventRemove(!isLeaving, onBackAttempt);
+  useEffect(() => {
+    if (isLeaving) {
+      navigation.goBack();
+    }
+  }, [navigation, isLeaving]);
+  return () => setIsLeaving(true);
+}
