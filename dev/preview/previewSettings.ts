@@ -3,7 +3,7 @@ import type { StoreEntitlement } from '../../src/domain/entitlement';
 import type { FakeStoreOutcome } from '../billing.fake';
 import type { StorageMode } from '../storage.fake';
 
-const SETTINGS_KEY = 'upslopePreview';
+export const SETTINGS_KEY = 'upslopePreview';
 
 export const DEVICES = {
   phone: {

@@ -6,6 +6,7 @@ import {
   CHOICE_LETTERS,
   getDomainSection,
   getSubskillDomain,
+  SUBSKILLS,
   type Section,
   type Subskill,
 } from '../../src/domain/bank/taxonomy';
@@ -254,18 +255,30 @@ export function loadFlashcards(): Flashcard[] {
   });
 }
 
-export function loadBankContent(): BankContent {
+/** Alternates subskills by ordering on the number in each id, so that any stretch of the list is varied. */
+function compareQuestions(first: Question, second: Question): number {
+  return (
+    first.id.slice(-3).localeCompare(second.id.slice(-3)) ||
+    SUBSKILLS.indexOf(first.subskill) - SUBSKILLS.indexOf(second.subskill)
+  );
+}
+
+export function loadBankContent(
+  questionFiles = listQuestionFiles().map(loadQuestionFile),
+): BankContent {
   const forms = loadForms();
   const getFormIds = (questionId: string) =>
     forms
       .filter(form => form.questionIds.includes(questionId))
       .map(form => form.id);
-  const questions = listQuestionFiles()
-    .map(loadQuestionFile)
-    .flatMap(file =>
-      file.questions.map(source =>
-        convertToQuestion(source, file.subskill, getFormIds(source.id)),
-      ),
-    );
-  return { questions, forms, flashcards: loadFlashcards() };
+  const questions = questionFiles.flatMap(file =>
+    file.questions.map(source =>
+      convertToQuestion(source, file.subskill, getFormIds(source.id)),
+    ),
+  );
+  return {
+    questions: questions.sort(compareQuestions),
+    forms,
+    flashcards: loadFlashcards(),
+  };
 }

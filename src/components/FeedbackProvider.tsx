@@ -1,16 +1,19 @@
+import Info from 'lucide-react-native/icons/info';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FeedbackContext, type Feedback } from '../hooks/useFeedback';
 import { createThemedStyles } from '../theme/appearance';
+import { layout } from '../theme/layout';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { DialogCard, type DialogContent } from './DialogCard';
+import { Icon } from './Icon';
 import { ModalLayer } from './ModalLayer';
 
 const TOAST_DURATION_MS = 4000;
-/** Clears a footer bar or the tab bar. */
-const TOAST_BOTTOM_OFFSET = 92;
+/** Clears a screen's top bar. */
+const TOAST_TOP_OFFSET = 62;
 
 export function FeedbackProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -41,15 +44,17 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
       {toast && (
         <View
           style={[
+            layout.row,
             styles.toast,
-            { bottom: insets.bottom + TOAST_BOTTOM_OFFSET },
+            { top: insets.top + TOAST_TOP_OFFSET },
           ]}
         >
+          <Icon icon={Info} size={18} color="onAccent" />
           <AppText
             variant="label"
-            color="onPrimary"
-            align="center"
+            color="onAccent"
             maxScale={1.5}
+            style={layout.shrink}
           >
             {toast.message}
           </AppText>
@@ -58,7 +63,6 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
       {dialog && (
         <ModalLayer label={dialog.title} onClose={closeDialog}>
           <DialogCard
-            key={dialog.title}
             {...dialog}
             actions={dialog.actions.map(action => ({
               ...action,
@@ -82,8 +86,10 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: '90%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.primary,
+    borderRadius: RADIUS.panel,
+    borderWidth: 1,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
     boxShadow: `0 4px 16px ${colors.shadow}`,
     pointerEvents: 'none',
   },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles } from '../theme/appearance';
@@ -35,8 +35,10 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps) {
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        {children}
-        <DoubleTapGuard key={label} />
+        <Fragment key={label}>
+          {children}
+          <DoubleTapGuard />
+        </Fragment>
       </View>
     </Modal>
   );

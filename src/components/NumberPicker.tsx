@@ -40,7 +40,12 @@ export function NumberPicker({
           onPress={() => onChange(Math.max(min, value - step))}
         />
         <View accessible aria-live="polite" style={styles.value}>
-          <AppText variant="title">{formatValue(value)}</AppText>
+          <AppText
+            variant={unit === undefined ? 'title' : 'score'}
+            maxScale={1}
+          >
+            {formatValue(value)}
+          </AppText>
           {unit !== undefined && (
             <AppText variant="caption" color="textMuted" align="center">
               {unit}
@@ -70,5 +75,5 @@ export function NumberPicker({
 
 const styles = StyleSheet.create({
   picker: { alignItems: 'center', gap: SPACING.sm },
-  value: { alignItems: 'center', minWidth: 132, flexShrink: 1 },
+  value: { alignItems: 'center', minWidth: 150, flexShrink: 1 },
 });

@@ -13,9 +13,10 @@ export interface TopBarProps {
 }
 
 export function TopBar({ title, onBack, action }: TopBarProps) {
+  const slotStyle = action ? styles.wideSlot : styles.slot;
   return (
     <View style={styles.bar}>
-      <View style={styles.slot}>
+      <View style={slotStyle}>
         {onBack && (
           <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
         )}
@@ -30,7 +31,7 @@ export function TopBar({ title, onBack, action }: TopBarProps) {
       >
         {title}
       </AppText>
-      <View style={styles.slot}>{action}</View>
+      <View style={[slotStyle, styles.actionSlot]}>{action}</View>
     </View>
   );
 }
@@ -43,4 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   slot: { minWidth: MIN_TOUCH_SIZE },
+  // Room for two actions on each side keeps the title centered.
+  wideSlot: { width: 2 * MIN_TOUCH_SIZE },
+  actionSlot: { alignItems: 'flex-end' },
 });

@@ -15,6 +15,9 @@ export function useExpiryNavigation(
   const expiry = useStudyState(state =>
     state.bank !== null && state.settings.onboarded ? state.expiry : null,
   );
+  const isStillActive = useStudyState(state =>
+    state.summaries.activeSessionIds.some(id => id === state.expiry?.sessionId),
+  );
   const { dismissExpiry } = useStudyActions();
   const { showToast } = useFeedback();
 
@@ -31,6 +34,9 @@ export function useExpiryNavigation(
         StackActions.push('Session', { sessionId: expiry.sessionId }),
       );
     }
-    showToast('Time ran out, so your answers were submitted.');
-  }, [expiry, isReady, navigationRef, dismissExpiry, showToast]);
+    // A full test's next screen explains the expiry itself.
+    if (!expiry.wasAppClosed || !isStillActive) {
+      showToast('Time ran out, so your answers were submitted.');
+    }
+  }, [expiry, isReady, isStillActive, navigationRef, dismissExpiry, showToast]);
 }

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { figureSchema } from '../../../src/domain/bank/figureSchema';
@@ -8,10 +7,8 @@ import type {
 } from '../../../src/services/bankLoader';
 import {
   CONTENT_DIRECTORY,
-  convertToQuestion,
   listQuestionFiles,
-  loadFlashcards,
-  loadForms,
+  loadBankContent,
   loadQuestionFile,
   parseYamlFile,
   requireValidData,
@@ -31,9 +28,7 @@ const referenceFileSchema = z.array(
 );
 
 function loadReferenceSheet(): ReferenceEntry[] {
-  return existsSync(REFERENCE_PATH)
-    ? requireValidData(parseYamlFile(REFERENCE_PATH, referenceFileSchema))
-    : [];
+  return requireValidData(parseYamlFile(REFERENCE_PATH, referenceFileSchema));
 }
 
 function loadCachedQuestionFiles(codeFingerprint: string): QuestionFile[] {
@@ -51,20 +46,8 @@ function loadCachedQuestionFiles(codeFingerprint: string): QuestionFile[] {
 
 /** Loads the YAML source, parsing only the question files that changed since the last call with `codeFingerprint`. */
 export function loadSourceContent(codeFingerprint: string): BundledContent {
-  const forms = loadForms();
-  const getFormIds = (questionId: string) =>
-    forms
-      .filter(form => form.questionIds.includes(questionId))
-      .map(form => form.id);
-  const questions = loadCachedQuestionFiles(codeFingerprint).flatMap(file =>
-    file.questions.map(source =>
-      convertToQuestion(source, file.subskill, getFormIds(source.id)),
-    ),
-  );
   return {
-    questions,
-    forms,
-    flashcards: loadFlashcards(),
+    ...loadBankContent(loadCachedQuestionFiles(codeFingerprint)),
     referenceSheet: loadReferenceSheet(),
   };
 }

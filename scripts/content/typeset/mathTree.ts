@@ -40,6 +40,10 @@ export function isSpaceBetween(previous: MmlNode, next: MmlNode): boolean {
     isSpaced(previous) ||
     isSpaced(next) ||
     isSeparator(previous) ||
+    (next.texClass === TEXCLASS.OP &&
+      [TEXCLASS.ORD, TEXCLASS.CLOSE].some(
+        texClass => texClass === previous.texClass,
+      )) ||
     (isFunctionApplication &&
       next.texClass !== TEXCLASS.OPEN &&
       next.texClass !== TEXCLASS.INNER)

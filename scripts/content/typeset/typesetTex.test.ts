@@ -45,6 +45,8 @@ test.each([
   ['\\sqrt{2}', '√2'],
   ['\\sqrt[3]{x + 1}', '∛(x + 1)'],
   ['2^{t/3}', '2^(t/3)'],
+  ['40\\sin 34°', '40 sin 34°'],
+  ['(\\cos x)', '(cos x)'],
   ['|-3| - y_1', '|−3| − y₁'],
   ['90^\\circ - x', '90° − x'],
 ])('the plain text of %s is %s', async (tex, expectedText) => {

@@ -8,6 +8,8 @@ export interface SnippetSegment {
   isMatch: boolean;
 }
 
+/** Follows a display equation, which would otherwise run into the next sentence. */
+const EQUATION_SEPARATOR = '•';
 const SNIPPET_WORD_COUNT = 26;
 const LEADING_CONTEXT_WORD_COUNT = 4;
 /** Opening lines that many passages share, and that would make their rows look alike. */
@@ -26,8 +28,9 @@ export function createSnippet(
     searchWords.length > 0
       ? passage.slice(0, passage.length - distinctPassage.length)
       : '';
+  const stem = question.stem.replaceAll('\\]\n', `\\]${EQUATION_SEPARATOR}\n`);
   const tokens = getPlainText(
-    [distinctPassage, question.stem, sharedOpening].join('\n'),
+    [distinctPassage, stem, sharedOpening].join('\n'),
     math,
   ).split(/\s+/);
   const isMatch = (token: string) =>

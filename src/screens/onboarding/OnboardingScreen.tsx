@@ -1,3 +1,6 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Flame from 'lucide-react-native/icons/flame';
+import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,6 +11,7 @@ import {
   DailyGoalPicker,
   TargetScorePicker,
 } from '../../components/GoalPickers';
+import { IconBadge } from '../../components/IconBadge';
 import { InfoNote } from '../../components/InfoNote';
 import { StackPage } from '../../components/StackPage';
 import { TestDateCalendar } from '../../components/TestDateCalendar';
@@ -23,16 +27,22 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 const STEPS = [
   {
     name: 'testDate',
+    icon: Calendar,
+    tone: 'indigo',
     title: 'When is your test?',
     help: 'We’ll count down the days. You can add or change this later.',
   },
   {
     name: 'dailyGoal',
+    icon: Flame,
+    tone: 'orange',
     title: 'Set a daily goal',
     help: 'A little every day beats cramming.',
   },
   {
     name: 'targetScore',
+    icon: Target,
+    tone: 'teal',
     title: 'What’s your target?',
     help: 'Pick the score you’re aiming for. You can raise it any time.',
   },
@@ -105,10 +115,19 @@ export function OnboardingScreen() {
             />
           ))}
         </View>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {step.title}
-        </AppText>
-        <AppText color="textMuted">{step.help}</AppText>
+        <View style={[layout.centered, layout.smallStack, styles.introduction]}>
+          <IconBadge
+            icon={step.icon}
+            tone={step.tone}
+            size={step.name === 'testDate' ? 56 : 96}
+          />
+          <AppText role="heading" variant="title" align="center">
+            {step.title}
+          </AppText>
+          <AppText color="textMuted" align="center">
+            {step.help}
+          </AppText>
+        </View>
         <Card style={styles.card}>
           {step.name === 'testDate' && (
             <TestDateCalendar
@@ -154,6 +173,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   reachedStepBar: { backgroundColor: colors.primary },
-  title: { marginTop: SPACING.md },
+  introduction: { flexGrow: 0.6 },
   card: { paddingHorizontal: SPACING.sm },
 }));

@@ -22,8 +22,8 @@ export function ChangePlanScreen({
     <StackPage topBar={{ title: 'Change plan', onBack: navigation.goBack }}>
       {currentPlanId && (
         <AppText>
-          You’re on the {PLAN_NAMES[currentPlanId]} plan. If you switch to
-          Lifetime, cancel it afterward under Manage subscription.
+          You’re on the {PLAN_NAMES[currentPlanId]} plan. If you buy Lifetime,
+          cancel your subscription afterward under Manage subscription.
         </AppText>
       )}
       <PlanChooser

@@ -155,7 +155,7 @@ export function PlayerOverlays(props: PlayerOverlaysProps) {
       label={OVERLAY_LABELS[props.overlay]}
       onClose={() => props.onChange(null)}
     >
-      <OverlayContent key={props.overlay} {...props} />
+      <OverlayContent {...props} />
     </ModalLayer>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { InfoNote } from '../../components/InfoNote';
@@ -25,7 +25,7 @@ interface QuestionPaneProps {
   onToggleCrossingOut: () => void;
 }
 
-export function QuestionPane({
+export const QuestionPane = memo(function QuestionPaneContent({
   question,
   isSplit,
   isHighlighting,
@@ -147,7 +147,7 @@ export function QuestionPane({
       )}
     </QuestionColumns>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // An invisible focus target, so that a screen reader starts each question at the top.

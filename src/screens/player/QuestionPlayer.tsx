@@ -1,15 +1,18 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import { CalculatorLayout } from '../../components/CalculatorLayout';
 import { PageBackground } from '../../components/PageBackground';
 import { RemovedQuestion } from '../../components/question/RemovedQuestion';
+import {
+  INITIAL_CALCULATOR_STATE,
+  type CalculatorState,
+} from '../../domain/calculator/calculatorState';
 import { getCurrentQuestionId } from '../../domain/session/sessionQueries';
 import { useBank } from '../../hooks/useBank';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../theme/appearance';
-import { layout } from '../../theme/layout';
-import { useStageState } from '../session/stageContext';
+import { useStageActions, useStageState } from '../session/stageContext';
 import { useLeaveGuard } from '../session/useLeaveGuard';
-import { CalculatorPane } from './CalculatorPane';
 import { PlayerFooter } from './PlayerFooter';
 import { PlayerHeader } from './PlayerHeader';
 import { PlayerOverlays, type OverlayName } from './PlayerOverlays';
@@ -19,8 +22,10 @@ import { QuestionPane } from './QuestionPane';
 export function QuestionPlayer() {
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const { questionId, progress } = useStageState(module => ({
+  const { editModule } = useStageActions();
+  const { questionId, progress, calculator } = useStageState(module => ({
     questionId: getCurrentQuestionId(module),
+    calculator: module.calculator,
     progress: (module.currentIndex + 1) / module.questionIds.length,
   }));
   const question = useBank().questionsById.get(questionId);
@@ -31,6 +36,15 @@ export function QuestionPlayer() {
   const [isCrossingOut, setIsCrossingOut] = useState(false);
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const isCalculatorVisible = isCalculatorOpen && section === 'MATH';
+  const toggleCrossingOut = useCallback(
+    () => setIsCrossingOut(isOn => !isOn),
+    [],
+  );
+  const saveCalculator = useCallback(
+    (state: CalculatorState) =>
+      editModule({ kind: 'calculator', calculator: state }),
+    [editModule],
+  );
   const leavePlayer = useLeaveGuard(() =>
     isCalculatorVisible ? setIsCalculatorOpen(false) : setOverlay('leave'),
   );
@@ -50,31 +64,28 @@ export function QuestionPlayer() {
       <View style={styles.progressTrack}>
         <View style={[styles.progressFill, { width: `${progress * 100}%` }]} />
       </View>
-      <View style={[layout.fill, isWide && styles.sideBySide]}>
-        <View style={layout.fill}>
-          {question === undefined ? (
-            <RemovedQuestion />
-          ) : (
-            <QuestionPane
-              key={questionId}
-              question={question}
-              isSplit={isWide && !isCalculatorVisible}
-              isHighlighting={isHighlighting && section === 'RW'}
-              isCrossingOut={isCrossingOut}
-              onToggleCrossingOut={() => setIsCrossingOut(!isCrossingOut)}
-            />
-          )}
-          {(isWide || !isCalculatorVisible) && (
-            <PlayerFooter onOpenNavigator={() => setOverlay('navigator')} />
-          )}
-        </View>
-        {isCalculatorVisible && (
-          <CalculatorPane
-            isWide={isWide}
-            onClose={() => setIsCalculatorOpen(false)}
+      <CalculatorLayout
+        isOpen={isCalculatorVisible}
+        state={calculator ?? INITIAL_CALCULATOR_STATE}
+        onChange={saveCalculator}
+        onClose={() => setIsCalculatorOpen(false)}
+        footer={
+          <PlayerFooter onOpenNavigator={() => setOverlay('navigator')} />
+        }
+      >
+        {question === undefined ? (
+          <RemovedQuestion />
+        ) : (
+          <QuestionPane
+            key={questionId}
+            question={question}
+            isSplit={isWide && !isCalculatorVisible}
+            isHighlighting={isHighlighting && section === 'RW'}
+            isCrossingOut={isCrossingOut}
+            onToggleCrossingOut={toggleCrossingOut}
           />
         )}
-      </View>
+      </CalculatorLayout>
       {overlay && (
         <PlayerOverlays
           overlay={overlay}
@@ -90,5 +101,4 @@ export function QuestionPlayer() {
 const useStyles = createThemedStyles(colors => ({
   progressTrack: { height: 3, backgroundColor: colors.surfaceMuted },
   progressFill: { height: 3, backgroundColor: colors.accent },
-  sideBySide: { flexDirection: 'row' },
 }));

@@ -17,7 +17,7 @@ export function MasteryRow({
   const mastery = computeMastery(signedWeights);
   const value =
     mastery === null
-      ? `${MIN_MASTERY_ANSWER_COUNT - signedWeights.length} to go`
+      ? `Answer ${MIN_MASTERY_ANSWER_COUNT - signedWeights.length} more`
       : formatPercent(mastery);
   return (
     <AccuracyRow

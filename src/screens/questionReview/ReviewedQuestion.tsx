@@ -16,7 +16,6 @@ import {
   EMPTY_RESPONSE,
   type SessionItem,
 } from '../../domain/session/sessionQueries';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { layout } from '../../theme/layout';
 
@@ -27,6 +26,7 @@ interface ReviewedQuestionProps {
   question: Question;
   item?: SessionItem;
   visibility: AnswerVisibility;
+  isWide: boolean;
   onReveal: () => void;
 }
 
@@ -34,12 +34,12 @@ export function ReviewedQuestion({
   question,
   item,
   visibility,
+  isWide,
   onReveal,
 }: ReviewedQuestionProps) {
   const tagsRef = useScreenReaderFocus<View>();
   const isSplit =
-    useIsWideLayout() &&
-    (question.passage !== undefined || question.figure !== undefined);
+    isWide && (question.passage !== undefined || question.figure !== undefined);
   const response = item?.response ?? EMPTY_RESPONSE;
   if (visibility === 'withheld') {
     return (
@@ -90,7 +90,7 @@ export function ReviewedQuestion({
             ))}
           <Button
             label="Show answer"
-            variant="text"
+            variant="secondary"
             icon={Eye}
             onPress={onReveal}
           />

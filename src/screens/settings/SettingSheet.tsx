@@ -15,7 +15,7 @@ const SHEET_TITLES = {
   reminderTime: 'Reminder time',
 };
 const REMINDER_TIME_RANGE = { min: 0, max: 24 * 60 - 15, step: 15 };
-const REMINDER_TIME_PRESETS = [7, 12, 16, 18, 21].map(hour => hour * 60);
+const REMINDER_TIME_PRESETS = [7, 16, 18].map(hour => hour * 60);
 
 export type SettingSheetName = keyof typeof SHEET_TITLES;
 

@@ -1,0 +1,92 @@
+section: RW
+forms:
+  - id: rw-m1-1
+    route: none
+    questionIds:
+      - wic-024
+      - wic-042
+      - wic-034
+      - wic-035
+      - tsp-012
+      - tsp-006
+      - ctc-024
+      - cid-024
+      - cid-010
+      - cet-001
+      - cet-016
+      - ceq-024
+      - ceq-019
+      - inf-017
+      - inf-006
+      - fss-008
+      - bnd-001
+      - bnd-015
+      - fss-022
+      - fss-002
+      - bnd-013
+      - trn-019
+      - trn-002
+      - trn-020
+      - rhs-025
+      - rhs-024
+      - rhs-020
+  - id: rw-easy-1
+    route: easy
+    questionIds:
+      - wic-045
+      - wic-017
+      - wic-008
+      - wic-026
+      - wic-030
+      - tsp-004
+      - tsp-013
+      - ctc-001
+      - cid-017
+      - cid-002
+      - cet-014
+      - cet-019
+      - ceq-002
+      - inf-025
+      - inf-003
+      - fss-017
+      - fss-014
+      - fss-025
+      - bnd-021
+      - bnd-017
+      - bnd-022
+      - fss-019
+      - trn-025
+      - trn-012
+      - trn-022
+      - rhs-004
+      - rhs-006
+  - id: rw-hard-1
+    route: hard
+    questionIds:
+      - wic-018
+      - wic-032
+      - wic-007
+      - wic-020
+      - tsp-003
+      - tsp-007
+      - ctc-016
+      - cid-006
+      - cid-020
+      - cet-008
+      - cet-010
+      - ceq-013
+      - ceq-018
+      - inf-009
+      - inf-016
+      - fss-004
+      - bnd-024
+      - bnd-010
+      - bnd-023
+      - fss-016
+      - bnd-007
+      - fss-005
+      - trn-009
+      - trn-005
+      - rhs-019
+      - rhs-003
+      - rhs-023

@@ -1,0 +1,30 @@
+import { selectForm } from './formSelection';
+
+const FORMS = ['first', 'second', 'third'].map(id => ({
+  id,
+  section: 'RW',
+  route: 'none',
+  questionIds: [`${id}-question`],
+}));
+
+function selectFormId(formStartTimes, seenIds = []) {
+  return selectForm('RW', 'none', {
+    forms: FORMS,
+    formStartTimes,
+    isSeen: id => seenIds.includes(id),
+  }).id;
+}
+
+test('a form never taken comes first, even with seen questions', () => {
+  expect(selectFormId({ first: 1, second: 2 }, ['third-question'])).toBe(
+    'third',
+  );
+});
+
+test('among forms never taken, the one with the fewest seen questions wins', () => {
+  expect(selectFormId({}, ['first-question'])).toBe('second');
+});
+
+test('when all were taken, the least recent wins', () => {
+  expect(selectFormId({ first: 30, second: 10, third: 20 })).toBe('second');
+});
