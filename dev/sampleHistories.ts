@@ -55,6 +55,24 @@ export const SAMPLE_PROFILES = {
   },
 } satisfies Record<string, StudentProfile>;
 
+/** Histories of at least the named size, for the benchmarks and the storage limit test. */
+export const SCALE_PROFILES = {
+  tenThousandAnswers: {
+    dayCount: 100,
+    testIntervalDays: 7,
+    drillsPerDay: 4,
+    drillLength: 24,
+    hasTestDate: true,
+  },
+  hundredThousandAnswers: {
+    dayCount: 1000,
+    testIntervalDays: 7,
+    drillsPerDay: 4,
+    drillLength: 24,
+    hasTestDate: true,
+  },
+} satisfies Record<string, StudentProfile>;
+
 export type SampleName = keyof typeof SAMPLE_PROFILES;
 
 const STUDY_MINUTE_OF_DAY = 16 * 60;
