@@ -48,9 +48,8 @@ function AppearanceProvider({
   );
 }
 
-function BackgroundTasks() {
+function ReminderScheduler() {
   const { showToast } = useFeedback();
-  useAppLifecycle();
   useReminderSchedule(
     useCallback(
       () => showToast('Couldn’t update your reminders.'),
@@ -60,20 +59,28 @@ function BackgroundTasks() {
   return null;
 }
 
-function AppContent() {
-  const loadStatus = useStudyState(state => state.loadStatus);
-  if (loadStatus !== 'ready') {
-    return <LaunchScreen status={loadStatus} />;
-  }
+function LoadedApp() {
+  const isLocked = useStudyState(state => state.bank === null);
+  useAppLifecycle();
   return (
-    <FeedbackProvider>
-      <BackgroundTasks />
+    // The key closes any open dialog when the app locks.
+    <FeedbackProvider key={String(isLocked)}>
+      <ReminderScheduler />
       <StorageNotices>
         <RenderErrorBoundary>
           <RootNavigator />
         </RenderErrorBoundary>
       </StorageNotices>
     </FeedbackProvider>
+  );
+}
+
+function AppContent() {
+  const loadStatus = useStudyState(state => state.loadStatus);
+  return loadStatus === 'ready' ? (
+    <LoadedApp />
+  ) : (
+    <LaunchScreen status={loadStatus} />
   );
 }
 

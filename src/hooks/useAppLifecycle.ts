@@ -29,7 +29,6 @@ export function useAppLifecycle(): void {
           }
           actions.saveNow();
         } else if (isInBackground) {
-          actions.applyAccess();
           actions.synchronizeClock({ wasAppClosed: true });
           actions.refreshEntitlement();
         }

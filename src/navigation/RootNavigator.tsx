@@ -84,11 +84,7 @@ function AccessNavigator({ access }: { access: Access }) {
               name="CustomDrillSetup"
               component={CustomDrillSetupScreen}
             />
-            <Stack.Screen
-              name="Session"
-              component={SessionScreen}
-              options={{ gestureEnabled: false }}
-            />
+            <Stack.Screen name="Session" component={SessionScreen} />
             <Stack.Screen
               name="QuestionReview"
               component={QuestionReviewScreen}

@@ -14,7 +14,7 @@ export type LegalDocumentName = 'terms' | 'privacy' | 'licenses';
 
 export type RootStackParams = {
   Paywall: undefined;
-  Onboarding: undefined;
+  Onboarding: { stepIndex: number } | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TestIntro: undefined;
   ModuleSetup: undefined;

@@ -1,7 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Flame from 'lucide-react-native/icons/flame';
 import Target from 'lucide-react-native/icons/target';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -20,6 +19,7 @@ import { formatDuration } from '../../domain/format';
 import { SECTION_RULES } from '../../domain/scoring';
 import { describeCountdown } from '../../domain/study/countdown';
 import { useStudyActions, useStudyState } from '../../hooks/useStudyStore';
+import type { RootScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../theme/appearance';
 import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -53,17 +53,20 @@ const MEAN_QUESTION_MS =
     2) *
   SECOND_MS;
 
-export function OnboardingScreen() {
+export function OnboardingScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Onboarding'>) {
   const styles = useStyles();
   const { updateSettings } = useStudyActions();
   const { settings, today } = useStudyState(state => ({
     settings: state.settings,
     today: state.today,
   }));
-  const [stepIndex, setStepIndex] = useState(0);
+  const stepIndex = route.params?.stepIndex ?? 0;
   const step = STEPS[stepIndex] ?? STEPS[0];
-  const showPreviousStep = () => setStepIndex(stepIndex - 1);
-  const showNextStep = () => setStepIndex(stepIndex + 1);
+  const showNextStep = () =>
+    navigation.push('Onboarding', { stepIndex: stepIndex + 1 });
 
   const skipTestDate = () => {
     updateSettings({ testDate: null });
@@ -99,10 +102,9 @@ export function OnboardingScreen() {
       <StackPage
         topBar={{
           title: `Step ${stepIndex + 1} of ${STEPS.length}`,
-          onBack: stepIndex > 0 ? showPreviousStep : undefined,
+          onBack: stepIndex > 0 ? navigation.goBack : undefined,
         }}
         footer={footer}
-        contentKey={step.name}
       >
         <View aria-hidden style={layout.tileRow}>
           {STEPS.map(({ name }, index) => (
@@ -160,7 +162,7 @@ export function OnboardingScreen() {
           <InfoNote text="Not sure? Look up the middle score range of a college you like and aim for the top of it." />
         )}
       </StackPage>
-      <DoubleTapGuard key={step.name} />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -16,7 +16,9 @@ export function ChangePlanScreen({
   );
   const confirmPurchase = () => {
     showToast('Thanks! Your purchase went through.');
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
   return (
     <StackPage topBar={{ title: 'Change plan', onBack: navigation.goBack }}>

@@ -50,7 +50,10 @@ function ActiveStage({ status }: { status: Session['status'] }) {
   }
 }
 
-export function SessionScreen({ route }: RootScreenProps<'Session'>) {
+export function SessionScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Session'>) {
   const { sessionId } = route.params;
   const stage = useStudyState(state => {
     const session = state.activeSessions.find(
@@ -66,6 +69,13 @@ export function SessionScreen({ route }: RootScreenProps<'Session'>) {
     );
   });
   useSessionVisibility(sessionId, stage?.hasCountdown ?? false);
+
+  // Panning the graph must not start iOS's swipe-back gesture.
+  const hasEnded = stage === undefined;
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: hasEnded }),
+    [navigation, hasEnded],
+  );
 
   return (
     <Fragment key={stage?.stageKey}>

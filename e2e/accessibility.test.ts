@@ -1,0 +1,37 @@
+import axe from 'axe-core';
+import assert from 'node:assert/strict';
+import { testApp } from './support/appTest';
+import { ALL_TOURS } from './tours/allTours';
+
+/** Contrast cannot be measured during a fade. */
+const ANIMATION_WAIT_MS = 450;
+
+async function listSeriousViolations(app) {
+  await app.page.waitForTimeout(ANIMATION_WAIT_MS);
+  await app.page.evaluate(axe.source);
+  const { violations } = await app.page.evaluate(() =>
+    window.axe.run({ resultTypes: ['violations'] }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+}
+
+for (const [index, tour] of ALL_TOURS.entries()) {
+  const colorScheme = index % 2 === 0 ? 'light' : 'dark';
+  testApp(
+    `axe-core finds no serious violation on the ${tour.name} tour (${colorScheme})`,
+    { ...tour.options, colorScheme },
+    async app => {
+      const findings = [];
+      await tour.run(app, async stateName => {
+        findings.push(
+          ...(await listSeriousViolations(app)).map(
+            violation => `${stateName}: ${violation}`,
+          ),
+        );
+      });
+      assert.deepEqual(findings, []);
+    },
+  );
+}
