@@ -113,7 +113,7 @@ testApp(
     await app.relaunch(40 * MINUTE_MS);
     await app.waitForText('1 of 27');
     await app.tap('Continue to Module 2');
-    await app.findRole('button', /^(32:00|31:\d\d) left/).waitFor();
+    await app.findRole('timer', /^(32:00|31:\d\d) left/).waitFor();
   },
 );
 
@@ -146,11 +146,11 @@ testApp(
   NEW_STUDENT,
   async app => {
     await startFullTest(app);
-    await app.tap(/Hide timer$/);
+    await app.tap('Hide timer');
     await app.findRole('button', 'Show timer').waitFor();
     await app.runControl('advanceTime', 27 * MINUTE_MS);
     await app.waitForText('5 minutes left');
-    await app.findRole('button', /^[45]:\d\d left/).waitFor();
+    await app.findRole('timer', /^[45]:\d\d left/).waitFor();
   },
 );
 

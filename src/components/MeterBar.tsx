@@ -66,7 +66,7 @@ export function AccuracyRow({
   const content = (
     <>
       <View style={layout.spreadRow}>
-        <AppText variant="label" style={layout.shrink}>
+        <AppText variant="label" style={layout.fill}>
           {label}
         </AppText>
         <AppText
@@ -96,5 +96,9 @@ export function AccuracyRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs + 2 },
-  pressableRow: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pressableRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
 });

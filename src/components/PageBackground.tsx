@@ -28,7 +28,7 @@ export function PageBackground({
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.gradientStart} />
               <Stop offset="0.3" stopColor={colors.gradientMiddle} />
-              <Stop offset="1" stopColor={colors.background} />
+              <Stop offset="0.92" stopColor={colors.background} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

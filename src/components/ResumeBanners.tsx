@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { formatCountdown } from '../domain/format';
@@ -36,6 +37,7 @@ function RemainingTime({ sessionId }: { sessionId: string }) {
 
 function ResumeBanner({ sessionId }: { sessionId: string }) {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const { openSession } = useSessionLauncher();
   const banner = useStudyState(state => {
     const session = state.activeSessions.find(
@@ -56,7 +58,9 @@ function ResumeBanner({ sessionId }: { sessionId: string }) {
         <AppText variant="label">Resume: {banner?.title}</AppText>
         <AppText variant="caption" color="textMuted">
           {banner?.stage}
-          {banner?.hasCountdown && <RemainingTime sessionId={sessionId} />}
+          {isFocused && banner?.hasCountdown && (
+            <RemainingTime sessionId={sessionId} />
+          )}
         </AppText>
       </View>
     </Touchable>

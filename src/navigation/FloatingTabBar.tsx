@@ -27,7 +27,13 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { height, bottomOffset } = useTabBarLayout();
   return (
-    <View style={[layout.pageColumn, styles.frame, { bottom: bottomOffset }]}>
+    <View
+      style={[layout.pageColumn, styles.frame, { paddingBottom: bottomOffset }]}
+    >
+      {/* Hides the content that scrolls below the bar. */}
+      <View
+        style={[styles.backdrop, { height: bottomOffset + RADIUS.panel }]}
+      />
       <View role="tablist" style={[styles.bar, { height }]}>
         {state.routes.map(({ key, name }, index) => {
           const isActive = index === state.index;
@@ -70,7 +76,14 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: { position: 'absolute', pointerEvents: 'box-none' },
+  frame: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,

@@ -66,7 +66,7 @@ function StatTile({
       style={[
         useCardStyles().surface,
         styles.statTile,
-        { flexBasis: 130 * fontScale },
+        { flexBasis: 150 * fontScale },
       ]}
     >
       {symbol}

@@ -78,16 +78,27 @@ export function NumericEntry({
             ]}
           />
         </View>
-        {entry !== '' && (
-          <View style={[layout.tightStack, layout.fill]}>
-            <AppText variant="captionStrong" color="textMuted" maxScale={1.3}>
-              Preview
+        {/* The message takes the preview's space, so that the keys stay still when it appears. */}
+        <View aria-live="polite" style={styles.feedback}>
+          {error !== null || isUnfinished ? (
+            <AppText
+              variant="caption"
+              color={error === null ? 'textMuted' : 'error'}
+              maxScale={1.15}
+            >
+              {error ?? 'Enter a whole number, decimal or fraction.'}
             </AppText>
-            <View style={styles.preview}>
-              <FractionPreview entry={entry} />
+          ) : (
+            <View style={layout.tightStack}>
+              <AppText variant="captionStrong" color="textMuted" maxScale={1.3}>
+                Preview
+              </AppText>
+              <View style={styles.preview}>
+                <FractionPreview entry={entry} />
+              </View>
             </View>
-          </View>
-        )}
+          )}
+        </View>
       </View>
       <View style={styles.keypad}>
         {KEY_ROWS.map(keys => (
@@ -109,25 +120,15 @@ export function NumericEntry({
           </View>
         ))}
       </View>
-      {/* The message sits below the keypad, so that the keys stay still when it appears. */}
-      <AppText
-        aria-live="polite"
-        variant="caption"
-        color={error === null ? 'textMuted' : 'error'}
-      >
-        {error ??
-          (entry !== '' && isUnfinished
-            ? 'Keep going. This isn’t a whole answer yet.'
-            : 'Enter a whole number, decimal or fraction.')}
-      </AppText>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  fieldRow: { flexDirection: 'row', gap: SPACING.xl },
+  fieldRow: { flexDirection: 'row', gap: SPACING.lg },
+  feedback: { flex: 1, justifyContent: 'flex-end' },
   field: {
-    width: 140,
+    width: 116,
     height: 52,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,

@@ -20,6 +20,8 @@ import { useStageState } from '../session/stageContext';
 import type { OverlayName } from './PlayerOverlays';
 import { PlayerTimer } from './PlayerTimer';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface PlayerHeaderProps {
   section: Section;
   /** The tool is the calculator in Math and the highlighter in Reading and Writing. */
@@ -62,7 +64,7 @@ export function PlayerHeader({
           numberOfLines={2}
           style={styles.titleText}
         >
-          {title}
+          {title.replace(/ (?=\d)/, NO_BREAK_SPACE)}
         </AppText>
         <View style={styles.subtitle}>
           <AppText

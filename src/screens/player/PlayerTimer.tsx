@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CountdownText } from '../../components/CountdownText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -36,16 +36,15 @@ export function PlayerTimer() {
 
   const color = isRunningOut ? 'error' : 'text';
   return (
-    <Touchable
-      aria-label={
-        isHidden
-          ? 'Show timer'
-          : `${formatCountdown(remainingMs)} left. Hide timer`
-      }
-      onPress={() => setIsHidden(!isHidden)}
-      style={styles.touchArea}
-    >
-      <View style={[styles.pill, isRunningOut && styles.warning]}>
+    <View style={styles.touchArea}>
+      <View
+        accessible={!isHidden}
+        role="timer"
+        aria-label={
+          isHidden ? undefined : `${formatCountdown(remainingMs)} left`
+        }
+        style={[styles.pill, isRunningOut && styles.warning]}
+      >
         {isHidden ? (
           <Icon icon={Timer} color={color} />
         ) : (
@@ -57,7 +56,13 @@ export function PlayerTimer() {
         )}
         <Icon icon={isHidden ? Eye : EyeOff} size={15} color="textMuted" />
       </View>
-    </Touchable>
+      {/* A separate element, so that the button's label does not change every second. */}
+      <Touchable
+        aria-label={isHidden ? 'Show timer' : 'Hide timer'}
+        onPress={() => setIsHidden(!isHidden)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

@@ -81,10 +81,14 @@ export const QuestionPane = memo(function QuestionPaneContent({
       )}
     </>
   );
-  const hasSideColumn =
-    isSplit &&
-    (question.passage !== undefined || question.figure !== undefined);
+  const stem = <RichText markup={question.stem} />;
   const isChoice = question.format === 'mcq';
+  // The keypad needs a column of its own, so a numeric question's stem moves to the side.
+  const isStemOnSide = isSplit && !isChoice;
+  const hasSideColumn =
+    isStemOnSide ||
+    (isSplit &&
+      (question.passage !== undefined || question.figure !== undefined));
 
   return (
     <QuestionColumns
@@ -94,6 +98,7 @@ export const QuestionPane = memo(function QuestionPaneContent({
           <>
             {heading}
             {material}
+            {isStemOnSide && stem}
           </>
         )
       }
@@ -111,7 +116,7 @@ export const QuestionPane = memo(function QuestionPaneContent({
         )}
       </QuestionBar>
       {!hasSideColumn && question.section === 'MATH' && material}
-      <RichText markup={question.stem} />
+      {!isStemOnSide && stem}
       {grade === null && isChoice && (
         <ChoiceList
           question={question}

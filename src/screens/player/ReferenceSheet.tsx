@@ -28,7 +28,7 @@ const useStyles = createThemedStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   entry: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexBasis: 136,
     justifyContent: 'space-between',
     gap: SPACING.xs,
     padding: SPACING.sm + 2,

@@ -36,7 +36,7 @@ function PaceRow({ section }: { section: Section }) {
   return (
     <View accessible style={layout.tightStack}>
       <View style={layout.spreadRow}>
-        <AppText variant="label" style={layout.shrink}>
+        <AppText variant="label" style={layout.fill}>
           {SECTION_NAMES[section]}
         </AppText>
         {meanSeconds !== null && (
