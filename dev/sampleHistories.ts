@@ -8,6 +8,7 @@ import {
 } from '../src/domain/calendar';
 import { createSeededRandom, sampleItems } from '../src/domain/random';
 import type { DrillRequest } from '../src/domain/study/drillPlans';
+import { partitionDeck } from '../src/domain/study/flashcardDecks';
 import { EMPTY_FILTER } from '../src/domain/study/questionFilter';
 import type { Clock } from '../src/services/types';
 import { createStudyStore } from '../src/store/createStudyStore';
@@ -22,6 +23,8 @@ export interface StudentProfile {
   drillsPerDay: number;
   drillLength: number;
   hasTestDate: boolean;
+  /** The most Review rounds in a day. The default is 1. */
+  reviewRoundsPerDay?: number;
 }
 
 export const SAMPLE_PROFILES = {
@@ -41,6 +44,7 @@ export const SAMPLE_PROFILES = {
   },
   threeWeeks: {
     dayCount: 21,
+    reviewRoundsPerDay: 3,
     testIntervalDays: 6,
     drillsPerDay: 1,
     drillLength: 12,
@@ -48,6 +52,7 @@ export const SAMPLE_PROFILES = {
   },
   heavyYear: {
     dayCount: 350,
+    reviewRoundsPerDay: 5,
     testIntervalDays: 7,
     drillsPerDay: 1,
     drillLength: 25,
@@ -140,7 +145,13 @@ export async function generateHistory(
       random() >= SKIPPED_DAY_PROBABILITY ||
       dayIndex > profile.dayCount - 10
     ) {
-      completeDrill({ kind: 'review' });
+      for (
+        let roundIndex = 0;
+        roundIndex < (profile.reviewRoundsPerDay ?? 1);
+        roundIndex += 1
+      ) {
+        completeDrill({ kind: 'review' });
+      }
       for (
         let drillIndex = 0;
         drillIndex < profile.drillsPerDay;
@@ -155,9 +166,11 @@ export async function generateHistory(
         );
       }
       const { flashcards = [], questions = [] } = store.getState().bank ?? {};
-      sampleItems(flashcards, 3, random).forEach(card =>
-        actions.gradeFlashcard(card.id, random() < 0.7),
-      );
+      [
+        ...partitionDeck(flashcards, store.getState().flashcardItems, date)
+          .dueCards,
+        ...sampleItems(flashcards, 3, random),
+      ].forEach(card => actions.gradeFlashcard(card.id, random() < 0.85));
       sampleItems(questions, dayIndex % 3 === 0 ? 1 : 0, random).forEach(
         question => actions.toggleBookmark(question.id),
       );

@@ -104,3 +104,37 @@ testApp(
     assert.equal(await countCalculatorScripts(), 1);
   },
 );
+
+/** Bank questions, the rows that a student would type, and the marked point that gives the answer. */
+const WORKED_QUESTIONS = [
+  ['sys-020', ['3x+4y=4', '5x+6y=5'], '(−2, 2.5), intersection'],
+  ['sys-021', ['1/2x+2/3y=1', '3x+2y=18'], '(10, −6), intersection'],
+  ['sys-028', ['x+y=50', '.04x+.14y=.07(50)'], '(35, 15), intersection'],
+  ['nlf-073', ['y=(x-2)(x-10)'], '(6, −16), minimum'],
+  ['cir-006', ['x²−8x+41'], '(4, 25), minimum'],
+  ['nle-081', ['h(t)=-192t^2+120t+3', 'y=15'], '(0.5, 15), intersection'],
+  ['cir-004', ['x^2-14x+y^2+4y=11'], '(7, 6), '],
+  ['cir-039', ['(x+5)^2+(y-8)^2=36'], '(−5, 14), '],
+  ['inq-004', ['x+y>=90', '7.5x+4y<=520'], '(45.7'],
+  ['inq-050', ['x−y≤1', '2x+y≥2'], '(1, 0), '],
+];
+
+for (const [questionId, rows, expectedPoint] of WORKED_QUESTIONS) {
+  testApp(`the marked points solve ${questionId}`, NEW_STUDENT, async app => {
+    await startMathModule(app);
+    await app.tap('Calculator');
+    for (const [index, row] of rows.entries()) {
+      await app.findRole('textbox', `Expression ${index + 1}`).fill(row);
+      await app.page.keyboard.press('Enter');
+    }
+    await app.tap('Marked points');
+    const labels = await app
+      .findRole('list', 'Marked points')
+      .getByRole('button')
+      .evaluateAll(buttons => buttons.map(button => button.ariaLabel));
+    assert.ok(
+      labels.some(label => label.startsWith(expectedPoint)),
+      labels.join('\n'),
+    );
+  });
+}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import type { LocalDate } from '../../domain/calendar';
 import { formatLocalDate } from '../../domain/format';
 import { useThemeColors } from '../../theme/appearance';
@@ -10,7 +10,7 @@ const CHART_HEIGHT = 170;
 const PLOT_TOP = 22;
 const PLOT_BOTTOM = CHART_HEIGHT - 24;
 const SIDE_MARGIN = 24;
-const SCORE_MARGIN = 40;
+const MIN_SCORE_MARGIN = 40;
 const MIN_LABEL_SPACING = 56;
 const MIN_MARKER_SPACING = 14;
 
@@ -37,8 +37,10 @@ export function TrendChart({
   const colors = useThemeColors();
   const [width, setWidth] = useState(0);
   const scores = points.map(point => point.score);
-  const minScore = Math.min(target, ...scores) - SCORE_MARGIN;
   const maxScore = Math.max(target, ...scores);
+  const lowestScore = Math.min(target, ...scores);
+  const minScore =
+    lowestScore - Math.max(MIN_SCORE_MARGIN, (maxScore - lowestScore) / 4);
   const spacing = (width - 2 * SIDE_MARGIN) / Math.max(1, points.length - 1);
   const getX = (index: number) =>
     points.length === 1 ? width / 2 : SIDE_MARGIN + index * spacing;
@@ -53,6 +55,8 @@ export function TrendChart({
     .join('');
   // Counting from the end guarantees that the latest test is labelled.
   const labelStride = Math.max(1, Math.ceil(MIN_LABEL_SPACING / spacing));
+  // Labels would cross a dense line, so they move above the plot.
+  const isDense = labelStride > 1;
   const isLabelled = (index: number) =>
     (points.length - 1 - index) % labelStride === 0;
   const plottedPoints = points.map((point, index) => ({
@@ -120,38 +124,35 @@ export function TrendChart({
             ))}
           {plottedPoints
             .filter(({ index }) => isLabelled(index))
-            .flatMap(({ index, x, y, score, date }) => [
-              <SvgText
-                key={`halo-${index}`}
-                {...labelFont}
-                x={x}
-                y={y - 10}
-                stroke={colors.surface}
-                strokeWidth={4}
-                strokeLinejoin="round"
-                fill={colors.surface}
-              >
-                {score}
-              </SvgText>,
-              <SvgText
-                key={`score-${index}`}
-                {...labelFont}
-                x={x}
-                y={y - 10}
-                fill={colors.text}
-              >
-                {score}
-              </SvgText>,
-              <SvgText
-                key={`date-${index}`}
-                {...labelFont}
-                x={x}
-                y={CHART_HEIGHT - 6}
-                fill={colors.textMuted}
-              >
-                {formatLocalDate(date, 'short')}
-              </SvgText>,
-            ])}
+            .map(({ index, x, y, score, date }) => (
+              <G key={index}>
+                {isDense && (
+                  <Line
+                    x1={x}
+                    x2={x}
+                    y1={PLOT_TOP - 4}
+                    y2={y - 6}
+                    stroke={colors.border}
+                  />
+                )}
+                <SvgText
+                  {...labelFont}
+                  x={x}
+                  y={(isDense ? PLOT_TOP : y) - 10}
+                  fill={colors.text}
+                >
+                  {score}
+                </SvgText>
+                <SvgText
+                  {...labelFont}
+                  x={x}
+                  y={CHART_HEIGHT - 6}
+                  fill={colors.textMuted}
+                >
+                  {formatLocalDate(date, 'short')}
+                </SvgText>
+              </G>
+            ))}
         </Svg>
       )}
     </View>

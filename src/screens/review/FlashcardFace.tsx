@@ -2,14 +2,21 @@ import { View, type Text } from 'react-native';
 import Animated, { FlipInEasyY } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
+import { DOMAIN_ICONS } from '../../components/domainIcons';
+import { IconBadge } from '../../components/IconBadge';
 import { RichText } from '../../components/richText/RichText';
 import { Touchable } from '../../components/Touchable';
 import type { Flashcard } from '../../domain/bank/types';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
-import { createThemedStyles } from '../../theme/appearance';
+import {
+  AppearanceContext,
+  createThemedStyles,
+  useAppearance,
+} from '../../theme/appearance';
 import { layout } from '../../theme/layout';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
 
+const FRONT_TEXT_SCALE = 1.35;
 const FLIP_ANIMATION = FlipInEasyY.duration(MOTION_DURATION_MS);
 
 /** One side of a card. The back repeats the front above the answer. */
@@ -24,6 +31,7 @@ export function FlashcardFace({
 }) {
   const styles = useStyles();
   const cardStyles = useCardStyles();
+  const appearance = useAppearance();
   const captionRef = useScreenReaderFocus<Text>();
   return (
     <Animated.View
@@ -38,20 +46,38 @@ export function FlashcardFace({
         onPress={onFlip}
         style={[cardStyles.surface, styles.card]}
       >
-        <AppText
-          ref={captionRef}
-          variant="captionStrong"
-          color="textMuted"
-          align="center"
-        >
-          {card.domain}
-        </AppText>
-        <View style={[layout.stack, styles.content]}>
-          <RichText
-            markup={card.front}
-            align="center"
-            color={isFlipped ? 'textMuted' : 'text'}
+        <View style={[layout.centered, layout.smallStack]}>
+          <IconBadge
+            icon={DOMAIN_ICONS[card.domain]}
+            tone={isFlipped ? 'gold' : 'indigo'}
+            size={48}
           />
+          <AppText
+            ref={captionRef}
+            variant="captionStrong"
+            color="textMuted"
+            align="center"
+          >
+            {card.domain}
+          </AppText>
+        </View>
+        <View style={[layout.stack, styles.content]}>
+          <AppearanceContext
+            value={
+              isFlipped
+                ? appearance
+                : {
+                    ...appearance,
+                    readingScale: appearance.readingScale * FRONT_TEXT_SCALE,
+                  }
+            }
+          >
+            <RichText
+              markup={card.front}
+              align="center"
+              color={isFlipped ? 'textMuted' : 'text'}
+            />
+          </AppearanceContext>
           {isFlipped && (
             <>
               <View style={styles.rule} />
