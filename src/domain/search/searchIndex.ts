@@ -6,12 +6,16 @@ import type { Question } from '../bank/types';
 export interface SearchIndex {
   /** The normalized words of each question's passage and stem, each preceded by a space. */
   textsById: Record<string, string>;
-  /** The distinct alphabetic words, for correcting typos. */
+  /** The distinct words in sorted order, for detecting and correcting typos. */
   vocabulary: string[];
 }
 
 /** Lowercases `text`, removes accents and apostrophes, and splits it at everything but letters and digits. */
 export function splitSearchWords(text: string): string[] {
+  // A snippet calls this for each token, and most tokens need no normalization.
+  if (/^[A-Za-z]+$/.test(text)) {
+    return [text.toLowerCase()];
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -32,9 +36,25 @@ export function buildSearchIndex(
       ...new Set(splitSearchWords(getPlainText(`${passage}\n${stem}`, math))),
     ];
     textsById[id] = words.map(word => ` ${word}`).join('');
-    words
-      .filter(word => /^[a-z]{3,}$/.test(word))
-      .forEach(word => vocabulary.add(word));
+    words.forEach(word => vocabulary.add(word));
   }
   return { textsById, vocabulary: [...vocabulary].sort() };
+}
+
+/** Whether a word of the sorted `vocabulary` starts with `prefix`, by binary search. */
+export function hasWordWithPrefix(
+  vocabulary: readonly string[],
+  prefix: string,
+): boolean {
+  let lowIndex = 0;
+  let highIndex = vocabulary.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((vocabulary[middleIndex] ?? '') < prefix) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return vocabulary[lowIndex]?.startsWith(prefix) ?? false;
 }

@@ -1,5 +1,9 @@
 import type { Question } from '../bank/types';
-import { splitSearchWords, type SearchIndex } from './searchIndex';
+import {
+  hasWordWithPrefix,
+  splitSearchWords,
+  type SearchIndex,
+} from './searchIndex';
 import { correctTypo } from './typoCorrection';
 
 export const MAX_QUERY_LENGTH = 200;
@@ -38,14 +42,11 @@ export function searchQuestions(
     if (matches.length === 0) {
       break;
     }
-    const exactMatches = selectMatches(matches, typedWord);
-    const isUnknown =
-      exactMatches.length === 0 &&
-      !vocabulary.some(word => word.startsWith(typedWord));
-    const correction = isUnknown ? correctTypo(typedWord, vocabulary) : null;
-    matches =
-      correction === null ? exactMatches : selectMatches(matches, correction);
-    words.push(correction ?? typedWord);
+    const word = hasWordWithPrefix(vocabulary, typedWord)
+      ? typedWord
+      : (correctTypo(typedWord, vocabulary) ?? typedWord);
+    matches = selectMatches(matches, word);
+    words.push(word);
   }
   return {
     questions: matches,

@@ -1,8 +1,12 @@
 import Fuse from 'fuse.js';
 
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,30}$/;
+const CORRECTION_PATTERN = /^[a-z]+$/;
 
-/** One typo leaves either the first or the last part of a word intact, and changes its length by at most 1. */
+/**
+ * One typo changes a word's length by at most 1, leaves either its first or its
+ * last part intact, and introduces at most one letter that the word lacks.
+ */
 function prefilterVocabulary(
   word: string,
   vocabulary: readonly string[],
@@ -10,10 +14,16 @@ function prefilterVocabulary(
   const middleIndex = Math.floor(word.length / 2);
   const prefix = word.slice(0, middleIndex);
   const suffix = word.slice(middleIndex + 1);
+  const letters = [...word];
+  const minLength = word.length - 1;
+  const maxLength = word.length + 1;
   return vocabulary.filter(
     candidate =>
-      Math.abs(candidate.length - word.length) <= 1 &&
-      (candidate.startsWith(prefix) || candidate.endsWith(suffix)),
+      candidate.length >= minLength &&
+      candidate.length <= maxLength &&
+      (candidate.startsWith(prefix) || candidate.endsWith(suffix)) &&
+      CORRECTION_PATTERN.test(candidate) &&
+      letters.filter(letter => !candidate.includes(letter)).length <= 1,
   );
 }
 
