@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useTextMetrics } from '../../theme/appearance';
-import { groupIntoWords, isTextRun, type InlineRun } from './inlineRuns';
+import {
+  groupIntoWords,
+  isTextRun,
+  mergeShortWords,
+  type InlineRun,
+} from './inlineRuns';
 import { MathChunk } from './MathChunk';
 import type { RichTextOptions } from './richTextOptions';
 import { TextRuns } from './TextRuns';
@@ -76,7 +81,7 @@ export function InlineContent({
       style={[styles.row, styles.paragraph, layout]}
     >
       {hangingIndent > 0 && <View style={{ marginLeft: -hangingIndent }} />}
-      {groupIntoWords(runs).map((word, index) => (
+      {mergeShortWords(groupIntoWords(runs)).map((word, index) => (
         <Word key={index} runs={word} options={options} />
       ))}
     </View>

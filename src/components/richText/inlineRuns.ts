@@ -11,6 +11,7 @@ import {
 } from '../../domain/bank/mathLayout';
 import { splitSentences } from '../../domain/bank/sentences';
 import { getSpokenBlockText } from '../../domain/bank/spokenText';
+import { sumValues } from '../../domain/collections';
 
 interface RunBase {
   sentenceIndex?: number;
@@ -41,6 +42,8 @@ export interface RichBlock {
 const NO_BREAK_SPACE = '\u00a0';
 /** Stands for a math run during sentence splitting. It can start a sentence and is not an initial. */
 const MATH_PLACEHOLDER = '0';
+/** No longer than a common long word, so that merging leaves the line ends about as even. */
+const MAX_MERGED_LENGTH = 12;
 
 function createMathTextRuns(text: string): TextRun[] {
   // split() alternates upright text (even index) and italic text (odd index).
@@ -155,4 +158,37 @@ export function groupIntoWords(runs: InlineRun[]): InlineRun[][] {
     }
   }
   return word.length > 0 ? [...words, word] : words;
+}
+
+/** Infinite if `word` has drawn math, which cannot share a native text. */
+function getTextLength(word: InlineRun[]): number {
+  return sumValues(
+    word.map(run => (isTextRun(run) ? run.text.length : Infinity)),
+  );
+}
+
+/** Lets a merged word wrap after `word` in a container that is too narrow for it. */
+function restoreBreakingSpace(word: InlineRun[]): InlineRun[] {
+  return word.map((run, index) =>
+    isTextRun(run) && index === word.length - 1
+      ? { ...run, text: run.text.replace(/\u00a0$/, ' ') }
+      : run,
+  );
+}
+
+/** Joins adjacent short words, because each element of the result costs a native view. */
+export function mergeShortWords(words: InlineRun[][]): InlineRun[][] {
+  const merged: InlineRun[][] = [];
+  for (const word of words) {
+    const previous = merged.at(-1);
+    if (
+      previous !== undefined &&
+      getTextLength(previous) + getTextLength(word) <= MAX_MERGED_LENGTH
+    ) {
+      merged.splice(-1, 1, [...restoreBreakingSpace(previous), ...word]);
+    } else {
+      merged.push(word);
+    }
+  }
+  return merged;
 }
