@@ -377,32 +377,32 @@ questions:
     difficulty: hard
     topic: innovation prizes
     figure:
-      kind: bar
-      title: Research Projects After the Prize Was Announced
-      xLabel: Field
-      y: {label: Projects (% of earlier number), min: 0, max: 100, step: 20}
-      categories: [Filters, Pumps, Optics, Radio]
-      series:
-        - {name: Projects, values: [80, 60, 60, 80]}
+      kind: table
+      title: Active Research Projects in One Country
+      columns: [Field, Before prize, After prize]
+      rows:
+        - [Desalination, 50, 100]
+        - [Filters, 200, 100]
+        - [Optics, 200, 140]
     passage: |-
-      After a foundation announced a large prize for advances in desalination, the number of desalination projects in one country rose sharply, while the number of projects on filters and on pumps fell. Economist Anselmo Quintero cites these declines as evidence that prizes redirect inventive effort rather than enlarge it: specialists in filters and pumps can move readily into desalination, he observes, whereas the expertise of most other engineers, such as those in optics or radio, is of no use there. A reviewer examining all four of these fields counters that the declines Quintero cites might well have occurred had no prize been offered.
+      Economist Anselmo Quintero holds that innovation prizes redirect inventive effort without enlarging it. He counted projects before and after the announcement of a prize for desalination, a field that can recruit from research on filters but from no other specialty. In the interval, a funding cut took effect that would by itself have shrunk every field in equal proportion. A reviewer grants that the prize diverted some effort but denies that it did nothing more: part of the work it elicited, she contends, came at the expense of no other research.
     stem: |-
-      Which choice best describes data from the graph that support the reviewer’s position?
+      Which choice best describes data from the table that support the reviewer’s position?
     choices:
-      - text: 'The percentage declines in optics and radio were, on average, as large as the declines in filters and pumps.'
+      - text: 'Projects fell by 50% in filters and by 30% in optics, and they fell by 20% in filters and desalination taken together.'
         correct: true
-      - text: 'The percentage decline in filters was only half as large as the percentage decline in pumps.'
+      - text: 'Projects fell by 50% in filters and by 30% in optics, but they rose by 100% in desalination despite the funding cut.'
         mistake: |-
-          The declines are 20% and 40%, but both fields could have lost specialists to the prize. An uneven loss doesn’t point to some other cause.
-      - text: 'Both filters and pumps retained more than half of the number of projects they had before the prize.'
+          A 100% rise seems to outweigh a 50% fall, but percentages hide the fields’ sizes. A small field could double entirely on projects diverted from a large one.
+      - text: 'Projects fell by 100 in filters and rose by 50 in desalination, so the change in one field did not match the change in the other.'
         mistake: |-
-          This makes the declines sound modest, but the reviewer is disputing their cause. Even a modest decline could have been produced by the prize.
-      - text: 'The percentage of projects retained in pumps was smaller than the percentage retained in radio.'
+          A mismatch suggests that something besides diversion happened, but the funding cut could be that something. Without optics as a baseline, a net loss can’t reveal any added work.
+      - text: 'Projects fell by 60 in optics and by 100 in filters, even though the two fields had been equal in size before the prize.'
         mistake: |-
-          Picked out alone, this pair helps Quintero: a field whose specialists could chase the prize shrank more than a field whose specialists couldn’t.
+          The extra loss in filters shows that effort was diverted, which Quintero believes too. It doesn’t show that desalination gained anything beyond what filters gave up.
     rationale: |-
-      The reviewer’s claim is about what would have happened without a prize. Optics and radio offer a glimpse, since their engineers couldn’t switch to desalination. Those fields fell 40% and 20%, matching pumps and filters, which suggests a general slump.
-      To judge whether something caused a change, check a group it couldn’t have affected. A similar change there points to another cause.
+      Optics can’t lose researchers to the prize, so its 30% decline measures the funding cut alone. Filters fell further, by 50%, so some effort was diverted.
+      If diversion were the whole story, projects would only have moved between filters and desalination, and their total would also be down 30%, from 250 to 175. It fell just 20%, to 200, so the prize added work. Even a decline can reveal a gain when it is smaller than the baseline decline.
 
   - id: ceq-014
     difficulty: easy

@@ -224,7 +224,7 @@ questions:
       kind: line
       title: Shoppers Taking Disposable Bags in Two Towns
       xLabel: Year
-      y: {label: Shoppers (%), min: 0, max: 90, step: 10}
+      y: {label: Shoppers (%), min: 0, max: 100, step: 10}
       categories: ['1', '2', '3', '4', '5', '6']
       series:
         - {name: Elmore, values: [70, 70, 20, 10, 30, 30]}
@@ -385,24 +385,24 @@ questions:
       y: {label: Chose to evacuate (%), min: 0, max: 100, step: 10}
       points: [[0, 20], [1, 30], [2, 40], [3, 40], [4, 60], [5, 70], [6, 70], [7, 80], [8, 90]]
     passage: |-
-      Official warnings are just one influence on whether people leave home ahead of a hurricane. In an experiment, nine groups of volunteers watched an animated scene of a street as a storm approached. Every group heard the same warning, but the groups saw different numbers of neighbors packing up and driving away. Each volunteer then chose whether to evacuate. The results suggest that people take cues from those around them, since the percentage choosing to evacuate ______
+      Official warnings are just one influence on whether people leave home ahead of a hurricane. In an experiment, nine groups of volunteers watched an animated scene of a street as a storm approached. Every group heard the same warning, but the groups saw different numbers of neighbors packing up and driving away. Each volunteer then chose whether to evacuate. The warning by itself persuaded relatively few people: in the group that saw no neighbors leave, ______
     stem: |-
       Which choice most effectively uses data from the graph to complete the statement?
     choices:
-      - text: 'generally rose as more neighbors were seen leaving.'
+      - text: '20% of the volunteers chose to evacuate.'
         correct: true
-      - text: 'generally fell as more neighbors were seen leaving.'
+      - text: '30% of the volunteers chose to evacuate.'
         mistake: |-
-          This reverses the trend. Reading from left to right, the points climb from 20% with no neighbors leaving to 90% with eight.
-      - text: 'was highest when four neighbors were seen leaving.'
+          This is the first point to the right of the vertical axis, but that group saw one neighbor leave. The point for no neighbors sits on the axis itself.
+      - text: '40% of the volunteers chose to evacuate.'
         mistake: |-
-          The percentage does jump at four neighbors, reaching 60%, but it keeps climbing afterward and is highest when eight neighbors leave.
-      - text: 'was the same whether two or three neighbors were seen leaving.'
+          Two points sit at 40%, but they belong to the groups that saw two and three neighbors leave. Those volunteers had more than the warning to go on.
+      - text: '80% of the volunteers chose to evacuate.'
         mistake: |-
-          Both of those points do sit at 40%, but a spot where an extra neighbor made no difference can’t show that people follow their neighbors.
+          In the group that saw nobody leave, 80% is the share who chose to stay. The graph and the sentence both concern those who chose to go.
     rationale: |-
-      If people take cues from those around them, seeing more neighbors leave should make more volunteers want to go. The graph agrees: the percentage climbs from 20% when nobody leaves to 90% when eight neighbors do.
-      In a scatterplot, read the overall direction of the points from left to right before you focus on any single pair.
+      “No neighbors” means 0 on the horizontal axis. The point directly above 0 is at 20%, so only one volunteer in five chose to evacuate on the strength of the warning alone.
+      Turn the sentence’s words into a number on one axis, then read the other. A point that sits right on an axis is easy to overlook, but it counts like any other.
 
   - id: ceq-039
     difficulty: hard
@@ -493,9 +493,9 @@ questions:
       - text: 'From day 30 to day 40, solar particles fell and cosmic rays rose, while plasma density increased sharply.'
         mistake: |-
           All three measures agree over this interval, which is how a real crossing would look. The warning is about particle counts that mislead.
-      - text: 'From day 10 to day 40, solar particles and cosmic rays both changed, and plasma density increased.'
+      - text: 'From day 10 to day 30, both particle counts showed little net change, while plasma density was unchanged.'
         mistake: |-
-          Comparing only the first and last days skips the misleading reading in between. By day 40, the denser plasma confirms that the probe has truly crossed.
+          The steady density does show that no crossing occurred. But nearly level particle counts wouldn’t suggest one, and this comparison skips the misleading reading on day 20.
     rationale: |-
       Because particles leak across the boundary and plasma mostly doesn’t, density is the trustworthy sign. A false alarm would be fewer solar particles and more cosmic rays with no rise in density. That happens on day 20: the counts move to 30 and 125 while density stays at 1.
       Describe the pattern you need in your own words, then hunt for it in the rows.

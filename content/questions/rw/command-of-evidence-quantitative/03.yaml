@@ -255,32 +255,30 @@ questions:
     difficulty: hard
     topic: vampire bat food sharing
     figure:
-      kind: bar
-      title: Food Received with Closest Relative Absent
-      xLabel: Nonrelatives previously fed
-      y: {label: Food received (% of usual), min: 0, max: 80, step: 10}
-      categories: ['0', '2', '4', '6', '8']
-      series:
-        - {name: Food received, values: [20, 60, 70, 60, 50]}
+      kind: scatter
+      title: Food Lost by Nine Bats after Removal of Their Relatives
+      x: {label: Usual share from nonrelatives (%), min: 0, max: 100, step: 10}
+      y: {label: Decline in total food (%), min: 0, max: 100, step: 10}
+      points: [[10, 90], [20, 50], [30, 40], [40, 30], [50, 50], [60, 20], [70, 30], [80, 30], [90, 10]]
     passage: |-
-      Vampire bats regurgitate food for hungry roostmates, including nonrelatives. Biologists Iyer and Molnar agree that feeding nonrelatives provides partial insurance, securing donors against the day when kin are unavailable. Iyer regards each added partner as a further safeguard. Molnar, noting that a bat has only so much food to give and that partners reciprocate according to what they have received, suspects that the breadth of a bat’s network eventually comes at the expense of its reliability. In a captive colony, they recorded how much food hungry bats received when their closest relatives were temporarily removed.
+      Vampire bats regurgitate food for hungry roostmates, including nonrelatives. Biologists Iyer and Molnar agree that ties to nonrelatives cushion a bat against the loss of its kin, but they disagree about how. Iyer likens such ties to diversified investments, which limit the damage when one holding fails merely by being unaffected. Molnar suspects that at least some ties work more like insurance, whose payout is occasioned by the loss itself. In a captive colony, they determined what share of each bat’s donated food usually came from nonrelatives, then temporarily removed all of that bat’s relatives and measured the decline in the total it received.
     stem: |-
-      Which choice best describes data from the graph that support Molnar’s view but not Iyer’s?
+      Which choice best describes data from the graph that support Molnar’s view over Iyer’s?
     choices:
-      - text: 'Bats that had fed four nonrelatives received only 70% of their usual amount of food, and bats that had fed two received somewhat less.'
+      - text: 'The bat that usually got 90% of its food from nonrelatives lost just 10% of its total, whereas the bat that usually got 10% from them lost 90%.'
         mistake: |-
-          Falling short of 100% fits the “partial insurance” both biologists describe. And in this comparison more partners meant more food, just as Iyer expects.
-      - text: 'Bats that had fed eight nonrelatives received only half their usual amount of food, and bats that had fed none received even less.'
+          This dramatic contrast shows the cushioning that both biologists accept. Each bat lost exactly its relatives’ share, so the nonrelatives gave no more than usual, as Iyer predicts.
+      - text: 'The bat that usually got 70% of its food from nonrelatives lost 30% of its total, and the bat that usually got 80% from them lost no less.'
         mistake: |-
-          “Only half” sounds like an unreliable network, but the comparison shows the widest network beating no network. Both biologists expect feeding nonrelatives to help.
-      - text: 'Bats that had fed two nonrelatives received 60% of their usual amount of food, and bats that had fed eight received somewhat less.'
+          Iyer predicts losses of 30% and 20%, so the second bat does depart from that view, but in the wrong direction. Its nonrelatives gave less than usual, not more.
+      - text: 'The bat that usually got 20% of its food from nonrelatives lost 50% of its total, and so did the bat that usually got 50% from them.'
         correct: true
-      - text: 'Bats that had fed just two nonrelatives received 60% of their usual amount of food, and bats that had fed none received far less.'
+      - text: 'The bat that usually got 70% of its food from nonrelatives kept most of its total, losing 30%, whereas the bat that usually got 50% from them lost half.'
         mistake: |-
-          A small network’s success may seem to favor Molnar, but Iyer also predicts that two partners beat none. Their disagreement concerns what further partners add.
+          Keeping most of the food looks like an insurance payout. But these bats kept 70% and 50%, precisely what nonrelatives had been giving them all along.
     rationale: |-
-      Both biologists expect some partners to be better than none. They split over large networks: Iyer expects every added partner to help, while Molnar expects food spread too thinly to buy less help in return.
-      So look for a larger network doing worse than a smaller one. Bats with eight partners got 50% of their usual food, below the 60% for bats with two. Set aside evidence for whatever both sides accept.
+      Iyer thinks that nonrelatives keep giving what they always gave, so a bat should lose exactly its relatives’ share. Molnar thinks that some give extra when kin vanish, so some bats should lose less than that share.
+      A bat that got 20% from nonrelatives got 80% from relatives. It lost only 50%, so its nonrelatives must have increased their donations. Work out the number that one view predicts, then check which way the data depart from it.
 
   - id: ceq-060
     difficulty: easy
@@ -384,7 +382,7 @@ questions:
     figure:
       kind: scatter
       title: Price Premiums for 10 Homes
-      x: {label: Distance to nearest street tree (meters), min: 0, max: 80, step: 10}
+      x: {label: Distance to nearest street tree (meters), min: 0, max: 80, step: 5}
       y: {label: Premium (thousands of dollars), min: 0, max: 10, step: 1}
       points: [[5, 9], [5, 7], [10, 8], [20, 5], [25, 4], [30, 4], [40, 3], [60, 1], [70, 0], [75, 0]]
     passage: |-
@@ -420,7 +418,7 @@ questions:
         - [Single dim star, 30, 8]
         - [Darkness, 30, 5]
     passage: |-
-      A dung beetle rolls its ball of food away in a straight line to escape rivals at the dung pile. To learn what guides one night-active species, biology students projected different skies onto a dome above the beetles. The students concluded that even without the moon, a band of stars helps the beetles stay on course much better than they can in darkness, since ______
+      Some dung beetles roll a ball of food away in a straight line to escape rivals at the dung pile. To learn what guides one night-active species, biology students projected different skies onto a dome above the beetles. The students concluded that even without the moon, a band of stars helps the beetles stay on course much better than they can in darkness, since ______
     stem: |-
       Which choice most effectively uses data from the table to complete the statement?
     choices:

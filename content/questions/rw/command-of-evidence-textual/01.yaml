@@ -82,9 +82,9 @@ questions:
           Seeing the pattern at weddings is what the student would expect. To challenge the claim, you need to find the pattern at some other occasion.
       - text: 'Museum records show that many cloths with the pattern were made to be presented at funerals.'
         correct: true
-      - text: 'Close inspection shows that cloths with the pattern were made from bark of varying thickness.'
+      - text: 'Collectors’ notes show that cloths with the pattern were given at both large and small weddings.'
         mistake: |-
-          Variation may sound like a problem, but the thickness of the bark says nothing about the occasions on which the cloths were given.
+          A range of events may sound like a problem, but large or small, they are all weddings. The student’s claim covers every one of them.
       - text: 'Letters from donors show that cloths with the pattern came from several different villages.'
         mistake: |-
           This tells you where the cloths came from. People in many villages could all have kept the same pattern for weddings alone.
@@ -269,9 +269,9 @@ questions:
       - text: 'Most refugees in the city who received the passport used it to look for work in neighboring countries.'
         mistake: |-
           This describes the few people who got the passport. The argument is about why all the others never applied for one.
-      - text: 'Most refugees in the city had arrived there by ship within a few years of leaving their home countries.'
+      - text: 'Most refugees in the city who were told about the passport by the office applied for it within a few weeks.'
         mistake: |-
-          How and when the refugees arrived is background. It doesn’t reveal whether they knew about the passport or why they didn’t apply.
+          Quick applications may seem to contradict the student. But if people applied as soon as they were told, not knowing was probably what held the others back.
     rationale: |-
       The student gives a reason for the low number of applications: refugees didn’t know that the passport existed.
       If most of them said they did know and were stopped by the fee, that reason is wrong and a different one takes its place. When an argument contains “because,” aim your evidence at what comes after that word.
@@ -476,9 +476,9 @@ questions:
       - text: 'The crystals stay the same distance apart whether the skin is green or yellow.'
         mistake: |-
           If the color changes while the spacing stays put, spacing can’t be the cause. That would count against the biologists’ idea.
-      - text: 'The crystals are made of a substance that is also found in the scales of many fish.'
+      - text: 'Yellow pigment spreads through the cells above the crystals as the skin changes color.'
         mistake: |-
-          The crystals are mentioned, but what they are made of is beside the point. The proposal depends on the distance between them.
+          This could explain the new color, but it credits a pigment. The crystals are mentioned, yet nothing happens to the distance between them.
     rationale: |-
       The biologists say that color changes because the spacing of the crystals changes. So the two changes should happen together.
       Crystals spreading apart just as the skin turns yellow is that pairing. Don’t settle for a choice because it mentions the right object; make sure that it involves the feature the proposal depends on, which here is distance.
@@ -566,9 +566,9 @@ questions:
       - text: 'Herders were more likely to ask for help during the spring migration than at other times of the year.'
         mistake: |-
           This tells you when herders need help. The hypothesis is about which people they choose to help, whatever the season.
-      - text: 'Herders in large siidas generally owned about as many reindeer as herders in small siidas did.'
+      - text: 'Herders gave about as much help to people in other siidas as to members of their own.'
         mistake: |-
-          Siidas are compared here, but by the number of reindeer owned. Neither helping nor family ties come into this finding at all.
+          This makes herders sound generous, but equal help for outsiders suggests that siida membership makes no difference. Nyberg thinks that it matters a great deal.
       - text: 'Herders more often did chores for unrelated members of their siida than for relatives outside it.'
         correct: true
     rationale: |-

@@ -77,7 +77,7 @@ questions:
     stem: |-
       Which finding, if true, would most directly weaken Saleh’s conclusion?
     choices:
-      - text: 'Research spending rose just as much over the same years at similar manufacturers that had attracted no long-term investors.'
+      - text: 'Most of the manufacturers had approved their larger research budgets before the funds showed any interest in them.'
         correct: true
       - text: 'Few of the research projects that the manufacturers began after the purchases had earned a profit by the end of the five years.'
         mistake: |-
@@ -89,8 +89,8 @@ questions:
         mistake: |-
           Saleh never says that the funds gave orders. In her account, executives chose to spend more because they felt secure, which requires no instructions.
     rationale: |-
-      Saleh saw spending rise after the funds invested and concluded that it rose because they invested. But she looked only at companies that the funds had bought into. If similar companies without patient shareholders raised their spending equally, the increase probably reflects an industry-wide trend.
-      When an argument rests on a before-and-after comparison, ask what would have happened anyway.
+      Saleh saw spending rise after the funds invested and concluded that it rose because they invested. But if the larger budgets were approved before the funds took an interest, a patient shareholder can’t be what encouraged the executives. The research plans may even be what attracted the funds.
+      When one event follows another, ask when the decision behind it was made. The cause could run in the opposite direction.
 
   - id: cet-055
     difficulty: hard
