@@ -142,24 +142,24 @@ questions:
     difficulty: hard
     topic: mole cricket acoustic burrows
     passage: |-
-      A male mole cricket sings from a burrow whose flared openings act like a loudspeaker’s horn. He reshapes the chamber, chirping between bouts of digging, until it resonates at the pitch of his ______ amplified by the walls of earth around him, a call produced by wings smaller than a thumbnail reaches females flying far overhead.
+      A male mole cricket sings from a burrow whose flared openings act like a loudspeaker’s horn. Chirping between bouts of digging, he reshapes the chamber until it resonates at the pitch of his ______ much of the sound his wings would otherwise waste does the finished burrow, little more than a hole in damp soil, direct skyward that females flying far overhead can hear him.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'song, once'
+      - text: 'song, so'
         mistake: |-
-          “Once amplified” seems to describe the song until you read on. “A call…reaches females” is a second main clause, and commas alone can’t attach it to the first.
-      - text: 'song once'
+          A comma plus “so” usually joins two clauses, but this “so” doesn’t mean “therefore.” It belongs to “so much…that,” which leaves the comma alone between two sentences.
+      - text: 'song, and so,'
         mistake: |-
-          This reads smoothly as far as “around him,” but then a whole new sentence follows with only a comma before it, which makes a comma splice.
-      - text: 'song. Once'
+          This treats “and so” as a transition. Cutting “so” off from “much” leaves no reason for the inverted “does the finished burrow” and nothing for the last “that” to complete.
+      - text: 'song. So'
         correct: true
-      - text: 'song, which, once'
+      - text: 'song; so,'
         mistake: |-
-          “Which” would need a verb of its own after the interruption. It never gets one, because “reaches” already has a subject, “a call.”
+          The semicolon is strong enough, but the comma turns “so” into a word meaning “therefore.” Here it modifies “much” and can’t be separated from it.
     rationale: |-
-      There are two main clauses: “He reshapes the chamber” and “a call…reaches females.” The phrase “once amplified by the walls of earth around him” introduces the second. The first sentence therefore ends at “song,” and a period belongs there.
-      Read all the way to the end before choosing. A second subject and verb can appear well after the blank.
+      The words after the blank are inverted. In normal order they say, “The finished burrow directs so much of the sound skyward that females can hear him.” “So” is part of “so much…that,” not a conjunction, so nothing joins this independent clause to the one before. A period is needed.
+      Before trusting a comma plus “so,” check that “so” means “therefore.”
 
   - id: bnd-008
     difficulty: easy
@@ -349,24 +349,24 @@ questions:
     difficulty: hard
     topic: kea play calls
     passage: |-
-      Kea, parrots native to New Zealand, warble as they play. The tendency of wild kea to begin chasing one another or tossing objects upon merely hearing this call invites an unexpected ______ like human laughter, a sound that can sweep through a room in seconds, the warble seems to carry a mood between individuals.
+      Kea, parrots native to New Zealand, warble as they play. The readiness with which wild kea, upon merely hearing a recording of this call, begin chasing one another makes the suggestion that the warble spreads a mood among the birds much as laughter, itself famously contagious, does among ______ to dismiss.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'comparison, much'
+      - text: 'humans, difficult'
         mistake: |-
-          “Much like human laughter” seems to round off the first clause, but it introduces a second one, “the warble seems to carry a mood.” Commas alone splice the two together.
-      - text: 'comparison: much'
+          A pause feels welcome, but the commas around “itself famously contagious” are already a pair. This one would split the object of “makes” from the adjective that completes it.
+      - text: 'humans difficult'
         correct: true
-      - text: 'comparison much'
+      - text: 'humans is difficult'
         mistake: |-
-          This says that the comparison is like laughter, when the warble is. It also leaves the final main clause attached by nothing more than a comma.
-      - text: 'comparison, which, much'
+          “The suggestion…is difficult to dismiss” sounds like a sentence, but “the suggestion” is already the object of “makes.” It can’t also be the subject of a second main verb.
+      - text: 'humans: it is difficult'
         mistake: |-
-          “Which” starts a clause that never gets a verb. After the two phrases about laughter, “seems” arrives with its own subject, “the warble.”
+          “Makes the suggestion” can sound finished, as if it meant “suggests.” But readiness can’t offer a suggestion; it makes one difficult to dismiss, so the colon interrupts an unfinished clause.
     rationale: |-
-      “The tendency…invites an unexpected comparison” is a complete clause. So is “the warble seems to carry a mood,” which the phrases about laughter introduce. The second clause spells out the comparison announced in the first, so a colon joins them.
-      A colon can introduce a whole sentence. When a phrase sits between two clauses, decide which one it describes.
+      The frame is “The readiness…makes the suggestion difficult to dismiss,” like “practice makes the job easy.” Everything from “that the warble” through “humans” only tells you which suggestion is meant. “Difficult” completes “makes,” so it needs no new verb and no punctuation before it.
+      After “make,” “find,” or “consider,” watch for a describing word that arrives long after the object.
 
   - id: bnd-017
     difficulty: easy
@@ -510,24 +510,24 @@ questions:
     difficulty: hard
     topic: bus bunching
     passage: |-
-      A late bus meets larger crowds, which delay it further, while the bus behind gains ground. In busy cities, transit agencies intent on preventing the resulting clusters (riders wait and wait, only to see two, three, or even four buses arrive ______ drivers who are catching up to pause at designated stops, even when passengers object.
+      To keep buses evenly spaced, many transit agencies have drivers pause at designated stops. Impatient riders seldom consider how much worse service could ______ abandoned, as some of those riders urge, what begins as a trivial delay, the kind a single large crowd can cause, would often grow until several buses arrived together.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'together), instruct'
+      - text: 'be if the pauses were'
         mistake: |-
-          A comma can follow a parenthesis when the outer sentence needs one. Remove this aside, though, and the comma sits alone between “agencies…clusters” and their verb, “instruct.”
-      - text: 'together, instruct'
+          This reads perfectly as far as “urge.” Then a second main clause, “what begins as a trivial delay…would often grow,” arrives with only a comma to attach it.
+      - text: 'be were the pauses'
         mistake: |-
-          The aside has several commas inside it, so one more may seem to finish it. It opened with a parenthesis, however, and only a parenthesis can close it.
-      - text: 'together); they instruct'
+          “Were the pauses abandoned” does mean “if they were abandoned.” Tying it to the first clause, however, leaves no boundary ahead of the second main clause, whose verb is “would often grow.”
+      - text: 'be, were the pauses'
         mistake: |-
-          The full sentence inside the parentheses makes the first half feel complete. Outside them, “intent on preventing” merely describes the agencies, so the semicolon follows a fragment.
-      - text: 'together) instruct'
+          Commas make the condition look like an aside. Remove it and two independent clauses remain, one about riders and one about a delay, with only a comma between them.
+      - text: 'be: were the pauses'
         correct: true
     rationale: |-
-      Skip the aside and read what remains: “transit agencies intent on preventing the resulting clusters instruct drivers…to pause.” The phrase beginning with “intent” describes the agencies, and “instruct” is the main verb. So you need the closing parenthesis and nothing more.
-      Parentheses never earn a comma of their own. Add one only if the sentence would require it with the aside deleted.
+      There are two main clauses. One is “riders seldom consider how much worse service could be.” The other is disguised: its subject is “what begins as a trivial delay,” and its verb is “would often grow.” “Were the pauses abandoned,” meaning “if they were abandoned,” introduces that second clause, which explains the first. A colon marks the boundary.
+      Count the main clauses before deciding which one a condition belongs to.
 
   - id: bnd-024
     difficulty: medium

@@ -326,24 +326,24 @@ questions:
     difficulty: hard
     topic: Saturn’s polar hexagon
     passage: |-
-      Images from the Voyager probes revealed a six-sided jet stream circling Saturn’s north pole. Had the hexagon been the passing disturbance that so improbable a shape suggests—each nearly straight side, after all, is longer than Earth is ______ the Cassini spacecraft, arriving decades later, would have found no trace of it.
+      A current can turn corners with no walls to guide it. By spinning the center of a tank of water at a different speed from its rim, physicists have produced patterns that closely resemble, and may owe their straight sides to the same instability that some planetary scientists, after decades of study, hold ______ six-sided jet stream circling Saturn’s north pole.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'wide;'
+      - text: 'responsible for the'
         mistake: |-
-          The clause about each side is complete, so a semicolon feels right. But that clause is only an aside, and the “had” clause before it can’t stand alone.
-      - text: 'wide—and'
+          “Responsible for the jet stream” sounds seamless. But the comma after “resemble” opened an interruption, and unless it closes, “resemble” never reaches its object: the patterns resemble what?
+      - text: 'responsible, for the'
         mistake: |-
-          The dash properly ends the aside, but “and” treats the opening as a main clause. It means “if the hexagon had been” and needs no conjunction afterward.
-      - text: 'wide,'
+          A closing comma is needed, but this one comes a word early. Lift out the interruption and you are left with “patterns that closely resemble for the six-sided jet stream.”
+      - text: 'responsible for: the'
         mistake: |-
-          A comma usually follows an introductory condition. Here, though, an aside that began with a dash is still open, and a comma can’t close it.
-      - text: 'wide—'
+          A colon seems to unveil the jet stream, but it must follow a complete statement. Both “resemble” and “responsible for” are still waiting for their object.
+      - text: 'responsible for, the'
         correct: true
     rationale: |-
-      “Had the hexagon been” means “if the hexagon had been,” so the opening is a dependent clause. Its main clause is “the Cassini spacecraft . . . would have found no trace of it.” Between them sits an aside opened by a dash. A second dash closes the aside and replaces the usual comma.
-      A clause that starts with “had,” “were” or “should” may be a condition with its “if” left out.
+      Ask what the patterns “closely resemble.” The answer comes only at the end: “the six-sided jet stream.” Everything from “and may owe” through “responsible for” interrupts that verb and its object, and “for” shares the same object. The interruption opens with a comma, so a comma must close it.
+      The pattern is the same as in “similar to, but smaller than, the original.” A comma after a preposition can be right.
 
   - id: bnd-066
     difficulty: easy
@@ -395,24 +395,24 @@ questions:
     difficulty: hard
     topic: dodder host detection
     passage: |-
-      Dodder, a parasitic vine, finds its hosts by scent. A seedling can grow straight toward a tomato plant it has never ______ the airborne compounds the tomato releases drift within range, a condition that crowded gardens, where plants stand only centimeters apart, readily satisfy.
+      Dodder, a parasitic vine that must find a host soon after sprouting, has nothing resembling a nose. Its seedlings are anything but indifferent to ______ presented with no more than the airborne compounds a tomato plant releases, most will grow toward the source as if the plant itself were there.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'touched. Provided'
+      - text: 'odors, though'
         mistake: |-
-          “Provided . . . , a condition” looks like the start of a full sentence. But “satisfy” belongs to “gardens,” so “a condition” never gets a verb, leaving a fragment.
-      - text: 'touched; provided'
+          “Though presented with no more than the compounds” reads like a natural ending. But “most will grow” then follows as a second main clause, attached by only a comma.
+      - text: 'odors; though,'
         mistake: |-
-          The second half is long and has four verbs, yet every one is in a dependent clause. A semicolon needs an independent clause after it.
-      - text: 'touched, provided'
+          This uses “though” to set the last clause against the one before it. The two agree: growing toward a scent shows that the seedlings aren’t indifferent to odors.
+      - text: 'odors, though:'
         correct: true
-      - text: 'touched, provided,'
+      - text: 'odors, though,'
         mistake: |-
-          Paired commas treat “provided” like “however.” It is a conjunction meaning “as long as,” and it can’t be separated from the clause that it introduces.
+          If “though” means “however,” these commas splice two main clauses. If it means “although,” the sentence treats the evidence for the seedlings’ sensitivity as a point against it.
     rationale: |-
-      “Provided” means “as long as” and begins a dependent clause. What follows “range” looks like a main clause but is just a noun with description: “a condition that crowded gardens readily satisfy.” Since nothing after the blank can stand alone, it all has to stay attached to the seedling’s sentence, with a comma.
-      Before starting a new sentence, confirm that it will have a main subject and verb.
+      “Anything but indifferent” means highly responsive. That contrasts with the previous sentence, in which dodder has no nose, so “though” means “however” and ends this clause. What follows, with the core “most will grow toward the source,” is an independent clause giving the evidence. A colon after “though” introduces it.
+      “Though” doesn’t always begin a dependent clause. Find the contrast before deciding where the word belongs.
 
   - id: bnd-069
     difficulty: easy
@@ -441,24 +441,24 @@ questions:
     difficulty: hard
     topic: Garifuna migration
     passage: |-
-      The language the Garifuna brought to Central America in 1797—British forces had deported them that year from St. Vincent, where their ancestors, Africans and Indigenous islanders, had over several generations formed a single ______ an Arawakan core with words borrowed from Carib, French, and English.
+      The Garifuna descend from Africans and Indigenous people of St. Vincent. Their long resistance to British rule finally broken, the lands that they had farmed for generations, and that sugar planters had coveted for decades, declared the property of the ______ who survived deportation in 1797 built new communities along Central America’s coast.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'community—combines'
+      - text: 'Crown, those'
         correct: true
-      - text: 'community, combining'
+      - text: 'Crown; those'
         mistake: |-
-          This sounds natural if you read the dash as a break between two clauses. But “brought” only describes the language, which is left with no main verb.
-      - text: 'community, combines'
+          “The lands…declared the property of the Crown” looks like a clause, but lands don’t declare anything. Without “were,” it is only a description, so the semicolon follows a fragment.
+      - text: 'Crown, and those'
         mistake: |-
-          The verb is right, and the nearby commas invite another. The interruption that ends here began with a dash, though, so a dash must close it.
-      - text: 'community—combining'
+          A comma and “and” would join two main clauses, but there has been none yet. “Broken” and “declared” are participles, and the other verbs sit inside “that” clauses.
+      - text: 'Crown. Those'
         mistake: |-
-          The dashes match, but lift out what lies between them. “The language the Garifuna brought . . . combining an Arawakan core” is a fragment.
+          The opening is long enough to feel finished. It only sets the scene, though: neither “their long resistance” nor “the lands” has a main verb, so it can’t be a sentence.
     rationale: |-
-      The opening means “the language that the Garifuna brought,” a subject still waiting for its verb. The history from “British forces” through “community” interrupts it, so the first dash needs a partner. After that comes the main verb: the language “combines” an Arawakan core with borrowed words.
-      Test the words before a lone dash. If they aren’t a full clause, expect a second dash and the rest of the sentence.
+      Two phrases set the scene: “their long resistance…broken” and “the lands…declared the property of the Crown.” In both, the verb-like word is a participle; the lands *were* declared Crown property, but “were” isn’t there. The only main clause is “those who survived…built new communities,” so a comma leads into it.
+      To test an “-ed” word, ask whether the noun before it performs the action or receives it.
 
   - id: bnd-071
     difficulty: medium

@@ -114,24 +114,24 @@ questions:
     difficulty: hard
     topic: Calvino's cities
     passage: |-
-      In Italo Calvino’s *Invisible Cities*, Marco Polo describes fifty-five fantastical places to Kublai Khan, then hints that each is a version of Venice. Only then do readers begin to ask themselves, as the emperor might, not where such cities could be found but why ______ Polo’s answer is that he fears losing Venice by speaking of it.
+      In Italo Calvino’s *Invisible Cities*, Marco Polo describes fifty-five fantastical places to Kublai Khan. The one city the emperor, having listened until dawn, complains his guest has told him nothing ______ the traveler replies, implicit in every description he has given.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'has the traveler avoided describing his home directly?'
+      - text: 'about, Venice is,'
         mistake: |-
-          “Do readers” and the later “answer” make a direct question feel right. But this clause must match “where such cities could be found,” a reported question inside a statement.
-      - text: 'the traveler has avoided describing his home directly.'
+          This reads “Venice” as the subject of “is.” That strands the real subject, “the one city,” with no verb. The name only renames that subject and needs a closing comma.
+      - text: 'about, Venice, is,'
         correct: true
-      - text: 'the traveler has avoided describing his home directly?'
+      - text: 'about: Venice is,'
         mistake: |-
-          The word order is right, but the sentence isn’t asking anything. “Do” precedes “readers” only because the sentence opens with “only then.”
-      - text: 'has the traveler avoided describing his home directly.'
+          What follows the colon is a full sentence, but what precedes it isn’t. “Complains” and “has told” both belong to a clause describing “the one city,” which has no verb.
+      - text: 'about, Venice, is'
         mistake: |-
-          The period is correct, but “why has the traveler” is the order of a direct question. A reported question puts its subject before the verb.
+          The name is set off correctly, and “Venice is the traveler” may slip past the eye. But “the traveler replies” is an interruption whose closing comma needs an opening partner.
     rationale: |-
-      “Only then do readers begin” looks like a question, but it is a statement; opening with “only then” flips the word order. The sentence reports what readers ask: not “where such cities could be found” but “why the traveler has avoided” the subject. Reported questions keep normal order, and a statement ends with a period.
-      Let the main clause decide the end mark.
+      The core is “The one city…is implicit in every description.” The words from “the emperor” through “about” identify that city, with “that” left out. Two separate interruptions follow: “Venice,” which renames the city, and “the traveler replies,” which tells who is speaking. Each needs its own pair of commas, leaving “is” between them.
+      Crowded commas aren’t wrong if you can name a job for each.
   - id: bnd-082
     difficulty: easy
     topic: Braille's adoption
@@ -334,24 +334,24 @@ questions:
     difficulty: hard
     topic: asteroid Yarkovsky effect
     passage: |-
-      A rotating asteroid absorbs sunlight and sheds it unevenly as heat—producing a faint thrust. Astronomers who neglect this thrust, the Yarkovsky effect, when projecting an orbit decades ahead—the force is slight, after all, and measuring it takes ______ misplacing the asteroid by many kilometers.
+      Gravity is not the only force that steers asteroids. Complicating any forecast of where one of them will be decades from now is the Yarkovsky effect—a thrust so faint that the drift it produces as a rotating body, warmed unevenly by sunlight, sheds ______ years of precise observation to detect.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'years, risk'
+      - text: 'heat—takes'
         mistake: |-
-          The nearest marks are commas, but they belong inside the interruption. The interruption as a whole opened with a dash after “ahead” and must close with one.
-      - text: 'years—risking'
+          “The Yarkovsky effect…takes years” makes a second dash tempting. But “the Yarkovsky effect” already has its verb, the earlier “is,” and this dash would leave “the drift” without one.
+      - text: 'heat, takes'
         mistake: |-
-          This echoes “—producing” in the first sentence, but that sentence already had main verbs. Here “astronomers” would have none, since “neglect” belongs to the “who” clause.
-      - text: 'years—risk'
+          The commas around “warmed unevenly by sunlight” form a finished pair. A third would stand alone between the subject “the drift” and its verb, “takes.”
+      - text: 'heat takes'
         correct: true
-      - text: 'years; they risk'
+      - text: 'heat—it takes'
         mistake: |-
-          “Measuring it takes years” is a full clause, yet it sits within an aside. Ending there strands “astronomers who neglect this thrust” without a main verb.
+          A fresh clause sounds natural after so long a description. But it abandons the result clause partway: “so faint that the drift it produces” never receives a verb.
     rationale: |-
-      The subject is “astronomers who neglect this thrust,” and it is still waiting for a verb when the dash after “ahead” opens an aside. That aside contains two full clauses, but it isn’t the main sentence. A second dash closes it, and “risk” completes the thought.
-      Skip from the opening dash to the blank and check that what remains is a whole sentence.
+      The main clause is inverted and already complete at the dash: the Yarkovsky effect is complicating any forecast. So that dash needs no partner; it introduces a description running to the period. Within the description, “the drift it produces as a rotating body…sheds heat” is the subject of “takes,” and no mark separates them.
+      Before adding a second dash, check whether the sentence was complete at the first.
   - id: bnd-092
     difficulty: easy
     topic: rogue waves
@@ -444,24 +444,24 @@ questions:
     difficulty: hard
     topic: comb jelly cilia
     passage: |-
-      A comb jelly swims by beating rows of paddles made of cilia. Given that biologists have long wondered how an animal without a brain keeps those paddles in rhythm, and that the answer could guide the design of underwater robots, why ______ The animals’ fragility is one reason: many species disintegrate when netted.
+      A comb jelly swims by beating rows of paddles made of cilia. It is to the way those paddles scatter light, not (as aquarium visitors often assume) to the bluish glow that many species, when disturbed, are known to ______ the animal owes the rainbows that ripple along its sides.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'so few species have been studied in the laboratory.'
+      - text: 'produce that'
         mistake: |-
-          This copies the reported question after “wondered,” but that verb sits inside the “given that” clause. With statement order here, the sentence has no main clause.
-      - text: 'have so few species been studied in the laboratory?'
+          A comma before “that” usually looks wrong. But the contrast beginning “not” opened with a comma after “light,” and it must close before the main sentence resumes.
+      - text: 'produce, that'
         correct: true
-      - text: 'so few species have been studied in the laboratory?'
+      - text: 'produce;'
         mistake: |-
-          The question mark is right, but it can’t turn a dependent clause into a question. Asking directly requires moving “have” ahead of the subject.
-      - text: 'have so few species been studied in the laboratory.'
+          Each side has a subject and a verb, but neither is finished. “It is to the way” needs its “that” clause, and “owes the rainbows” needs its “to” phrase.
+      - text: 'produce, which'
         mistake: |-
-          The long opening sounds like a statement, which makes a period tempting. The main clause, though, is a direct question, and it determines the end mark.
+          A comma plus “which” seems to add a comment on the glow. That leaves “it is to the way” unfinished and never says what the animal owes its rainbows to.
     rationale: |-
-      “Wondered how” tempts you to continue with another reported question. But everything through “robots” is a dependent opening: “given that” one thing is true “and that” another is. The main clause begins at “why,” so it must be a direct question, with “have” before the subject and a question mark.
-      Ask whether the question word depends on an earlier verb or starts the main clause itself.
+      The frame is “It is to the way those paddles scatter light that the animal owes the rainbows,” an emphatic version of “the animal owes the rainbows to the way those paddles scatter light.” Everything from “not” through “produce” interrupts it. That interruption opens with a comma, so one must close it before “that.”
+      Cross off the inner asides first, then see which opening mark still lacks a partner.
   - id: bnd-097
     difficulty: medium
     topic: Guna molas
@@ -488,24 +488,24 @@ questions:
     difficulty: hard
     topic: atmospheric rivers
     passage: |-
-      The bands of water vapor known as atmospheric rivers both fill California’s reservoirs and flood its towns. Which of the two outcomes a given storm brings depends less on how much vapor it carries than on something forecasters find far harder to ______ whether it sweeps along the coast or stalls, wringing itself out over a single watershed.
+      The bands of water vapor known as atmospheric rivers both fill California’s reservoirs and flood its towns. A single such storm, nudged by shifting winds, may stall over any of a dozen ______ will receive the heaviest rain, in some cases a month’s worth in a day, often remains uncertain until the storm is nearly ashore.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'predict'
+      - text: 'watersheds, which'
         mistake: |-
-          “Predict whether” sounds right by ear, but the thing being predicted has already been named as “something.” The “whether” clause renames that word and must be set off.
-      - text: 'predict;'
+          “Watersheds, which will receive the heaviest rain” sounds like an ordinary description. But then “often remains uncertain” has no subject. This “which” begins a new main clause, and a comma can’t attach it.
+      - text: 'watersheds that'
         mistake: |-
-          The words after the blank have a subject and verbs, but “whether” makes them dependent. They can’t stand on the far side of a semicolon.
-      - text: 'predict:'
+          “That” ties the rain to the watersheds and reads well for a while. It leaves the final verb, “remains,” with no subject and no conjunction linking it to “may stall.”
+      - text: 'watersheds; which'
         correct: true
-      - text: 'predict, and'
+      - text: 'watersheds, and one'
         mistake: |-
-          A comma and “and” lead you to expect a second full statement. The “whether” clause never gets a main verb, and it specifies the “something” instead of adding to it.
+          A comma and “and” can join clauses, but “one” is used up as the subject of “will receive.” The later words “often remains uncertain” are left connected to nothing.
     rationale: |-
-      The opening looks like a question, but “which of the two outcomes a given storm brings” is the subject of “depends.” The statement is complete at “predict,” and it leaves “something” unidentified. The “whether” clause identifies it, which is a colon’s job.
-      Before letting a verb run into the next words, check whether its object has already appeared earlier in the sentence.
+      Start from the last main verb and ask what “often remains uncertain.” The answer is “which will receive the heaviest rain,” where “which” means “which watershed.” That embedded question is the subject of a second independent clause, so a semicolon separates it from the complete statement about the storm.
+      “Which” doesn’t always describe the noun before it. If “which one” fits, it may be opening a subject.
   - id: bnd-099
     difficulty: easy
     topic: apprenticeship returns
@@ -522,7 +522,7 @@ questions:
           A dash here would need a second dash after “classes.” The sentence has a closing parenthesis there, which would be left without a partner.
       - text: 'apprenticeship, (a'
         mistake: |-
-          The parenthesis alone is enough to set off the definition. The extra comma ends up separating the sentence’s subject from its verb, “earned.”
+          The parenthesis alone is enough to set off the definition. The extra comma ends up separating the subject “those who had completed an apprenticeship” from its verb, “earned.”
       - text: 'apprenticeship (a'
         correct: true
     rationale: |-

@@ -70,7 +70,7 @@ questions:
     difficulty: hard
     topic: fossil leaf stomata
     passage: |-
-      No sample of air survives from the age of the dinosaurs, but leaves do. Paleobotanists have long deemed the density of a fossil leaf’s ______ pores tend to be sparser when carbon dioxide is plentiful, since a plant can then absorb enough of the gas through fewer openings—a useful clue to the ancient atmosphere.
+      No ice core reaches back to the age of the dinosaurs, but fossils do. Paleobotanists have long deemed the density of a fossil leaf’s ______ pores tend to be sparser when carbon dioxide is plentiful, since a plant can then absorb enough of the gas through fewer openings—a useful clue to the ancient atmosphere.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
@@ -180,24 +180,24 @@ questions:
     difficulty: hard
     topic: Icelandic Althing
     passage: |-
-      Iceland’s national assembly, the Althing, met for nearly two centuries before its laws were written down. So heavily did the early assembly depend on its lawspeaker—he held the entire code in memory and, over a three-year term, recited a portion of it each ______ knowledge of the law could scarcely have survived without him.
+      Iceland’s national assembly, the Althing, met for nearly two centuries before its laws were written down. On no one’s abilities did the early assembly depend more than on the ______ being the only archive the country had, whatever he failed to retain and recite at the summer gatherings risked being lost.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'summer—that'
+      - text: 'lawspeaker’s: memory'
         correct: true
-      - text: 'summer; that'
+      - text: 'lawspeaker’s memory,'
         mistake: |-
-          “That knowledge of the law” can look like the subject of a new clause. But “that” completes “so heavily,” and a semicolon leaves the opening comparison unfinished.
-      - text: 'summer, so that'
+          “The lawspeaker’s memory” sounds like a unit, and the “being” phrase seems to describe it. But “whatever he failed to retain…risked being lost” is a second main clause, spliced on with commas.
+      - text: 'lawspeaker’s, memory'
         mistake: |-
-          The nearby words flow, but the final clause gets pulled inside the interruption. The dash is never closed, and “so heavily” never receives its result.
-      - text: 'summer, that'
+          The break is in the right spot but too weak. Both the inverted opening and the statement beginning “whatever” are independent, and the phrase between them doesn’t join them.
+      - text: 'lawspeaker’s memory'
         mistake: |-
-          The commas around “over a three-year term” are a finished pair. What still needs closing is the interruption begun by a dash, and a comma can’t do that.
+          A possessive usually leads straight into a noun, so this reads smoothly as far as “had.” There, a lone comma would have to connect two independent clauses.
     rationale: |-
-      The sentence uses the pattern “so…that”: “So heavily did the early assembly depend on its lawspeaker that knowledge of the law could scarcely have survived without him.” The clause about memorizing and reciting interrupts that pattern. It opens with a dash and must close with one.
-      When a sentence begins “so heavily” or “so great,” look ahead for the “that” that finishes it.
+      The first clause is inverted and ends at “lawspeaker’s,” short for “lawspeaker’s abilities.” The second has the subject “whatever he failed to retain and recite” and the verb “risked.” “Memory being the only archive” introduces that clause and means “because memory was the only archive.” A colon links the first statement to its explanation.
+      A possessive can end a clause when its noun has already appeared.
   - id: bnd-110
     difficulty: medium
     topic: redwood fog uptake
@@ -224,24 +224,24 @@ questions:
     difficulty: hard
     topic: Uranus axial tilt
     passage: |-
-      Uranus spins on its side, an orientation often blamed on an ancient collision. Why, some astronomers have wondered, if a single blow toppled the planet too abruptly for any moons then circling it to adjust their ______ One proposal is that those moons formed later, from the collision’s debris.
+      Uranus spins on its side, an orientation often blamed on an ancient collision. Why, if a single blow toppled the planet too abruptly for any moons then circling it to adjust their paths, ______ explaining, and one proposal is that today’s moons formed later, from the collision’s debris.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'paths, its major moons orbit above its tilted equator.'
+      - text: 'are the orbits its major moons follow tilted to match needs'
         mistake: |-
-          This would suit “astronomers have wondered why.” But “some astronomers have wondered” is set off by commas, so it isn’t the main clause, and what remains is a fragment.
-      - text: 'paths, do its major moons orbit above its tilted equator.'
+          “Why, if…” sounds like the start of a direct question. But the whole “why” clause is the subject of “needs,” and an embedded question keeps its subject ahead of “are.”
+      - text: 'the orbits its major moons follow are tilted to match, needs'
         mistake: |-
-          The word order is right, and “have wondered” may make the sentence feel like a report. It is a direct question, however, and can’t end in a period.
-      - text: 'paths, its major moons orbit above its tilted equator?'
+          The word order is right, and a pause between “match” and “needs” feels helpful. But the earlier commas are a closed pair, so this one splits a subject from its verb.
+      - text: 'the orbits its major moons follow are tilted to match, which needs'
         mistake: |-
-          The question mark is needed, but “Why its major moons orbit” isn’t a complete question. A direct question puts a helping verb before the subject.
-      - text: 'paths, do its major moons orbit above its tilted equator?'
+          This would work if the sentence began with “if.” The opening “why” makes everything through “match” a subject, and “which” takes away the verb that the subject requires.
+      - text: 'the orbits its major moons follow are tilted to match needs'
         correct: true
     rationale: |-
-      Two interruptions follow “why”: the aside “some astronomers have wondered” and a long “if” clause. Remove both, and you have “Why do its major moons orbit above its tilted equator?” That is a direct question, requiring “do” before the subject and a question mark.
-      “Wondered” makes a question indirect only when it is the main verb, as in “they wondered why.”
+      Lift out the “if” clause, which has its own pair of commas. What remains is a statement: “Why the orbits…are tilted to match needs explaining.” The “why” clause is its subject, so that clause keeps statement order and runs straight into the verb “needs.”
+      A sentence that opens with “why” isn’t always a question. Try replacing the whole “why” clause with “this.”
   - id: bnd-112
     difficulty: easy
     topic: commedia dell’arte
