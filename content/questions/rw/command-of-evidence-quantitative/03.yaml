@@ -261,7 +261,7 @@ questions:
       y: {label: Decline in total food (%), min: 0, max: 100, step: 10}
       points: [[10, 90], [20, 50], [30, 40], [40, 30], [50, 50], [60, 20], [70, 30], [80, 30], [90, 10]]
     passage: |-
-      Vampire bats regurgitate food for hungry roostmates, including nonrelatives. Biologists Iyer and Molnar agree that ties to nonrelatives cushion a bat against the loss of its kin, but they disagree about how. Iyer likens such ties to diversified investments, which limit the damage when one holding fails merely by being unaffected. Molnar suspects that at least some ties work more like insurance, whose payout is occasioned by the loss itself. In a captive colony, they determined what share of each bat’s donated food usually came from nonrelatives, then temporarily removed all of that bat’s relatives and measured the decline in the total it received.
+      Vampire bats regurgitate food for hungry roostmates, including nonrelatives. Biologists Iyer and Molnar agree that ties to nonrelatives cushion a bat against the loss of its kin, but they disagree about how. Iyer likens such ties to diversified investments: when one holding fails, the others limit the damage merely by being unaffected. Molnar suspects that at least some ties work more like insurance, whose payout is occasioned by the loss itself. In a captive colony, they determined what share of each bat’s donated food usually came from nonrelatives, then temporarily removed all of that bat’s relatives and measured the decline in the total it received.
     stem: |-
       Which choice best describes data from the graph that support Molnar’s view over Iyer’s?
     choices:
