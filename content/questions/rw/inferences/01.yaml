@@ -264,9 +264,9 @@ questions:
       - text: 'showed that sad memories come mostly from later in life.'
         mistake: |-
           This replaces one unsupported claim with another. Vu collected no sad memories, so she couldn’t show that they come from any particular age.
-      - text: 'included no participants who had lived past early adulthood.'
+      - text: 'asked only about events from participants’ teens and twenties.'
         mistake: |-
-          The participants were retirees. It was their memories that came from the teens and twenties, while the people themselves were much older.
+          Vu did restrict her request, but by feeling and not by age. The clustering in the teens and twenties was what she found, not what she asked for.
       - text: 'found only a weak bump among participants’ happy memories.'
         mistake: |-
           The text calls the bump “strong.” The report’s error lies in stretching that solid result to cover a different kind of memory.

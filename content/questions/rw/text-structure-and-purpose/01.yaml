@@ -282,25 +282,25 @@ questions:
     difficulty: hard
     topic: 'fiction: twins at separate schools'
     passage: |-
-      The following text is from a short story. Mina and her twin, Yuna, have begun attending different schools.
-      It had been Mina’s idea, and it had worked. Nobody at the new school called her by the wrong name or studied her face for the difference. She had always been the quiet one, and she had looked forward to being quiet in peace. But in October a teacher asked her, pleasantly, to let someone else have a turn to speak. Her lab partner thought her reckless—Mina, the careful one! She went through her other qualities as one pats one’s pockets after a crowd. Tidy, patient, bad at drawing: each, she now saw, had had a silent *than Yuna* after it, and she could not tell which would stand up alone.
+      The following text is from a short story. Twins Mina and Yuna attend different boarding schools.
+      The separation had been Mina’s idea, and she was scrupulous in maintaining it. Yuna would certainly take French; Mina accordingly put down for German, and seldom so much as bought a scarf without first establishing that Yuna would have passed it over. It was strenuous, being one’s own person. When Yuna’s first letter mentioned German verbs, Mina was indignant for a whole luxurious afternoon, and had filled two pages on the subject of people who could not bear to be left behind before she thought to turn the letter over. <u>“Which language did you end up with?” ran the postscript. “I keep forgetting to ask.”</u> Mina did not send the pages. She had never in her life been so ill-used.
     stem: |-
-      Which choice best states the main purpose of the text?
+      Which choice best describes the function of the underlined portion in the text as a whole?
     choices:
-      - text: 'To depict Mina’s frustration that people at her new school misjudge her character much as others once mistook her for her twin'
+      - text: 'It dispels a suspicion that had pained Mina, leading her to recognize in herself the dependence of which she had accused Yuna.'
         mistake: |-
-          Her exclamation sounds like a protest, but she doesn’t conclude that her teacher and partner are wrong. She begins to doubt her own picture of herself.
-      - text: 'To show Mina’s realization that she has begun adopting her twin’s traits in order to make up for her twin’s absence'
+          The reader sees Mina’s dependence, but Mina doesn’t: she ends up feeling “ill-used,” or mistreated. And the suspicion was a pleasure to her, filling a “luxurious” afternoon.
+      - text: 'It compounds an offense that Mina has already detected, suggesting that Yuna is unwilling to admit to having followed her lead.'
         mistake: |-
-          Talkative and reckless may describe Yuna, but nothing says Mina has changed. She merely seemed quiet and careful while she had Yuna beside her.
-      - text: 'To portray Mina’s discovery that her sense of herself has depended on the very comparison she arranged to escape'
+          Mina does feel worse afterward, but she abandons her accusation by not sending the pages. The postscript shows that Yuna never knew there was a lead to follow.
+      - text: 'It deprives Mina of a grievance that had flattered her, implying that Yuna has come by the condition that Mina only labors at.'
         correct: true
-      - text: 'To convey Mina’s relief at learning that she need not keep the qualities that others assigned to her as a twin'
+      - text: 'It accounts for a coincidence that had misled Mina, revealing that Yuna has been no less intent than she on being different.'
         mistake: |-
-          The old labels do come loose, but she isn’t relieved. Patting your pockets after a crowd is what you do when you fear something has been stolen.
+          Two twins each dodging French would make a neat story. But someone who keeps “forgetting to ask” isn’t steering by her sister at all; only Mina is doing that.
     rationale: |-
-      Mina chose a separate school so that no one would compare her with Yuna. There she learns that she isn’t especially quiet or careful. Each trait had “a silent *than Yuna* after it,” meaning that she was only quieter or tidier than her twin. Without the comparison, she is unsure who she is.
-      When a passage ends in a realization, put it in plain words and connect it to the opening.
+      Mina works at “being one’s own person,” yet she bases every choice on Yuna. Believing that Yuna has copied her is “luxurious” because it makes Yuna the needy one. The postscript shows that Yuna chose German without a thought of Mina. She really is independent, and that hurts more than being copied.
+      When good news upsets a character, ask what the bad news had been giving her.
 
   - id: tsp-014
     difficulty: easy
@@ -525,34 +525,35 @@ questions:
     passage: |-
       The following text is from a poem.
       > All morning on the line my shirt has strained
-      > toward the hills, both arms flung out ahead,
-      > and I, who have a ledger and a lease,
-      > have thought: poor fellow, I know how it is.
-      > But for two pegs, what countries we would see!
-      > At noon a gust obliged him. He got as far
-      > as the wet nettles, and he lies there still,
-      > a rag, with no more gesture than a puddle,
+      > toward the hills, and I, who have a lease,
+      > have thought: but for two pegs, what roads we’d see!
+      > At noon a gust obliged him. There he lies
+      > among the nettles, gestureless, a rag,
       > while all his tethered brothers swell and soar.
-      > It was the pegs, then, gave the wind its grip.
-      > I go indoors. I look a good while at
-      > the ledger, and with something like respect.
+      > So: it’s the peg that gives the wind its grip.
+      > <u>How prompt that was, and what a fit. You’d think</u>
+      > <u>I’d had it pressed and folded in a drawer</u>
+      > <u>against the day some hill should send for me.</u>
+      > It may hold, even so. I only wish
+      > I had it from a man who’d tried the roads,
+      > or one who could afford to find it false.
     stem: |-
-      Which choice best describes the overall structure of the text?
+      Which choice best describes the function of the underlined portion in the text as a whole?
     choices:
-      - text: 'The speaker sympathizes with an object’s apparent longing, witnesses its failed escape, and then bitterly accepts that the speaker’s own escape would be prevented too.'
+      - text: 'It takes the ease with which a conclusion arrived as a sign that the event has confirmed a truth the speaker had long sensed.'
         mistake: |-
-          Nothing stops the shirt: it gets free and then collapses. And the speaker ends with “something like respect” for the ledger, which isn’t bitterness.
-      - text: 'The speaker sees an object as a fellow captive, observes what becomes of it once released, and then reconsiders whether constraints are merely hindrances.'
+          The conclusion does seem to have been stored away already, but that counts against it. “It may hold, even so” shows that these lines weakened the speaker’s confidence.
+      - text: 'It treats the aptness of a conclusion as grounds for suspecting that it owes less to the event than to the speaker’s need of it.'
         correct: true
-      - text: 'The speaker envies an object’s freedom from obligations, watches it come to harm, and then takes comfort in having chosen a safer way of life.'
+      - text: 'It mocks the neatness of a conclusion in order to suggest that what is true of the shirt cannot be true of the speaker’s own life.'
         mistake: |-
-          The speaker pities the shirt as equally tied down (“poor fellow”). The lesson isn’t about safety, either: the pegged shirts are the ones that “swell and soar.”
-      - text: 'The speaker imagines traveling with an object, regrets having neglected to secure it, and then resolves to be more attentive to everyday duties.'
+          The tone is mocking, but the lesson isn’t ruled out for people: it “may hold.” What the speaker distrusts is the motive of the person who drew it.
+      - text: 'It marks the speaker’s decision to preserve a conclusion drawn from the event as a safeguard against some future temptation to leave.'
         mistake: |-
-          The return to the ledger may look like a vow to work harder, but the speaker voices no guilt about the pegs. What changes is the speaker’s understanding.
+          “Against the day” does mean in preparation for it, but “I’d had it” looks backward. The lesson seems to have been prepared before the shirt ever fell.
     rationale: |-
-      First the speaker identifies with the shirt: pegs hold it back as “a ledger and a lease” hold the speaker. Then it blows free and lies lifeless, while the pegged shirts “swell and soar.” The speaker concludes that the pegs “gave the wind its grip” and regards the ledger with new respect. Perhaps ties make soaring possible.
-      When a poem sets up a comparison, apply what happens on one side to the other.
+      The fallen shirt seems to teach that ties are what let us soar, a handy lesson for someone with a lease. The underlined lines notice that it came suspiciously fast, like an excuse kept ready for staying home. The ending agrees: the lesson may be true, but this speaker can’t “afford to find it false.”
+      Doubting your reasons for believing something is different from deciding that it is untrue.
 
   - id: tsp-024
     difficulty: medium

@@ -315,35 +315,36 @@ questions:
     topic: 'poem: mother’s handwriting'
     passage: |-
       The following text is from a poem.
-      > I kept the letters that she meant to last,
-      > Each drafted twice, then copied, ruled, and signed,
-      > And in them meet a lady, gracious, vast
-      > In patience, whom I cannot call to mind.
-      > But here, in a coat pocket, *onions, thread,*
-      > *Ask about boiler*—slanting off the scrap,
-      > The *t* uncrossed, the pen gone on ahead
-      > To catch some bus—and I hear the purse snap,
-      > The keys, the door, her calling up the stair.
-      > Mother, you sat so still, and for so long,
-      > To leave a likeness. It is very fair.
-      > Forgive me: it’s the blur where you belong.
+      > At twelve I had it perfect: the tall *M*,
+      > the *t* crossed like a door shut on a draft.
+      > *Please excuse Anna.* All one dreaded year
+      > I sat out swimming, marveling that a woman
+      > so sharp could live so near to so much art.
+      > Now twice the bank has sent her own checks back
+      > as being insufficiently like her.
+      > Today she slides the birthday cards across,
+      > the pen on top, and, studying the yard:
+      > “Not quite so proud an *M*, this time. The school
+      > remarked on it. I said I’d hurt my wrist.”
+      > I bend above the first of them, and feel,
+      > some forty years delayed, the water close.
     stem: |-
       Which choice best states the main purpose of the text?
     choices:
-      - text: 'To reflect that the mother is more recognizable in what she left inadvertently than in what she composed for posterity'
+      - text: 'To depict a moment when an appeal for help obliges the speaker to ascribe to another’s indulgence what she had credited to her own skill'
         correct: true
-      - text: 'To confess that the discovery of a hurried note has shaken the speaker’s cherished memory of the mother as a patient woman'
+      - text: 'To recount how a deception that the speaker had long concealed comes to light and is pardoned now that it can be put to another’s use'
         mistake: |-
-          The patient lady exists only in the letters; the speaker “cannot call” her “to mind.” The hurried note confirms the speaker’s memory instead of disturbing it.
-      - text: 'To lament that the demands of running a household kept the mother from expressing the self that her letters reveal'
+          The forgery is useful now, but the mother is neither discovering nor newly forgiving it. She knew when the school asked, forty years ago, and covered for her daughter then.
+      - text: 'To convey the speaker’s remorse on learning that an imitation she once took pride in has caused the original to be regarded with suspicion'
         mistake: |-
-          This treats the letters as the real woman and the errands as an obstacle. The speaker sees it the other way: the letters are a pose.
-      - text: 'To seek forgiveness for having intruded on private writings in which the mother disclosed feelings she had hoped to conceal'
+          The bank does reject the real signature, but “now,” decades later, when the mother’s hand has grown unsteady. Nothing connects those checks with the notes sent to school.
+      - text: 'To portray the speaker’s recognition that an infirmity she had attributed to another’s age in fact dates from an injury long kept from her'
         mistake: |-
-          The speaker does say “Forgive me,” but the scrap lists errands, not secret feelings. The apology is for preferring it to the letters that she labored over.
+          This takes the hurt wrist as fact. “I said” marks it as a story that the mother told the school to explain why the forged writing looked wrong.
     rationale: |-
-      The poem sets two pieces of writing side by side. The careful letters, “meant to last,” show a woman the speaker doesn’t recognize. A forgotten errand list brings back her very sounds. The ending compares the letters to a posed portrait and the list to a “blur” that captures her better.
-      Unpack a closing metaphor by matching its parts to the objects already described.
+      As a child, the speaker forged excuse notes and thought her “art” was perfect. Now her aging mother needs cards signed and mentions that the school had noticed the *M*. So the forgery was flawed, and it worked only because her mother lied to protect her. That discovery overwhelms the speaker like the water she avoided.
+      When a remark arrives late in a poem, reread the opening in its light.
 
   - id: tsp-040
     difficulty: easy
@@ -361,9 +362,9 @@ questions:
           One sign worked less well than the other, but the author reports this neutrally. No one is blamed, and many guests did respond.
       - text: 'To summarize a study of ways to get hotel guests to reuse towels'
         correct: true
-      - text: 'To explain why a hotel decided to lower the cost of its rooms'
+      - text: 'To recommend that hotels tell guests about the cost of laundry'
         mistake: |-
-          The “costs” in the text are the inn’s own laundry expenses, mentioned on one sign. Nothing is said about the price of a room.
+          One sign did mention the inn’s costs, but it was the less effective of the two. The author also only reports the result and gives no advice.
     rationale: |-
       The text tells you what Hamdan wanted to learn, how she tested it with two signs, and which sign led to more towel reuse. A goal, a method, and a result add up to the summary of a study.
       When you see that pattern, pick the choice that names the question the researcher was asking.
@@ -396,24 +397,24 @@ questions:
     topic: 'fiction: barber’s changing neighborhood'
     passage: |-
       The following text is from a short story.
-      Mr. Bishara told every customer that the street was finished. The fishmonger’s sold candles now; the new people carried their dogs. He delivered the list while he worked, and the new people, who by this time made up most of his trade, shook their heads with him and sent their friends. <u>When the wine shop next door failed and a plain, useful hardware store took its place, he was out of sorts for a week.</u> His daughter pointed out that he had been demanding a hardware store for six years. He said that they would not have the right screws, and, having gone in and found that they did, he said it had come too late.
+      For twenty years nothing but want of money had stood between Mr. Bishara and a modern barbershop. Then the new people came. The fishmonger, studying them, went over to candles, and the locksmith to wine; and the new people, who deplored this, discovered in Mr. Bishara’s cracked chairs a man of principle, and sent their friends. By spring he could have afforded anything in the catalog he kept under the towels. <u>When a gale brought down his tin sign, he had a man out from the city, at twice the price of an electric one, to paint him another and put the rust back on.</u> “You’re the only one who hasn’t given in to us,” a customer told him warmly. Mr. Bishara asked him to keep his head still.
     stem: |-
       Which choice best describes the function of the underlined sentence in the text as a whole?
     choices:
-      - text: 'It reveals through Mr. Bishara’s reaction that he had privately grown fond of the fashionable businesses he claims to resent.'
+      - text: 'It suggests that the newcomers’ admiration has taught Mr. Bishara to cherish the very features he had once hoped to replace.'
         mistake: |-
-          His bad mood follows the wine shop’s closing, but he never misses that shop. What follows shows him hunting for something wrong with its replacement.
-      - text: 'It offers a further instance of the sort of change that has convinced Mr. Bishara that the street is in decline.'
+          Paying extra for rust can look like affection. But he still keeps the catalog hidden under the towels, and he dodges the compliment. His own taste hasn’t changed.
+      - text: 'It shows what Mr. Bishara is now prepared to spend in order to withstand the influence to which his neighbors have yielded.'
         mistake: |-
-          He is grumpy again, so this looks like more of the same. But a useful store replacing a fancy one reverses the trend that he complains about.
-      - text: 'It suggests that Mr. Bishara fears the loss of the newer customers on whom his livelihood has come to depend.'
+          This is the customer’s view, and the story treats it as a joke. The newcomers want rust, so by supplying it Mr. Bishara is yielding to them too.
+      - text: 'It discloses that the shabbiness that first attracted the newcomers to Mr. Bishara’s shop had been contrived for that purpose.'
         mistake: |-
-          Newcomers are most of his trade, so this worry would be reasonable. Yet nothing shows them leaving, and his objections concern screws and timing, not lost business.
-      - text: 'It presents a reaction suggesting that Mr. Bishara is more invested in his grievance than in seeing its cause remedied.'
+          The new sign is a fake, but it comes after his success. The shabbiness that first drew the newcomers was real, the result of twenty years without money.
+      - text: 'It indicates that Mr. Bishara’s shop has come to stay the same for much the same reason that his neighbors’ shops have changed.'
         correct: true
     rationale: |-
-      Mr. Bishara complains that practical shops are vanishing. When one opens, the very kind he has demanded for years, he sulks. He then invents an objection and, when it proves false, finds another. Good news upsets him because it spoils his complaint.
-      If a character reacts the opposite way from what you’d expect, use the next lines to test possible motives.
+      The neighbors changed their shops to please the newcomers. Mr. Bishara’s shop stayed old at first because he was poor, and the newcomers mistook that for principle. Now he can afford to modernize, yet he buys fake rust, because oldness is what these customers pay for. He has “given in” just as his neighbors did.
+      One behavior can have different causes at different points in a story, so track the motive.
 
   - id: tsp-043
     difficulty: easy
@@ -442,24 +443,24 @@ questions:
     difficulty: hard
     topic: Martín Chambi’s photographs
     passage: |-
-      It is tempting to divide the work of Peruvian photographer Martín Chambi in two: the portraits that Cusco’s wealthy families commissioned, which paid his bills, and the pictures of Indigenous Andeans that he made on his own initiative, which expressed his convictions. The division has the merit of acknowledging that Chambi, himself of Quechua origin, had commitments beyond commerce. But it is hard to maintain before the photographs themselves. Villagers receive the sculpted light and painted backdrops of the society portrait, while landowners are observed, down to their uneasy postures, with a documentarian’s exactness. Each body of work, it seems, was made with an eye trained by the other.
+      Peruvian photographer Martín Chambi made portraits both of Cusco’s landowning families and of Indigenous villagers, and admirers readily find in them proof of where his sympathies lay: the landowners’ rigidity is his indictment, the villagers’ stillness his tribute. Yet a large camera loaded with glass plates exacted immobility of everyone, and it is doubtful that a viewer shown only the postures could say which was the rigidity and which the stillness. That Chambi, himself of Quechua origin, wished to see Andean people honored is hardly in question; he said as much. Indeed, one wonders whether the portraits would testify to it so eloquently before anyone who had not been told.
     stem: |-
       Which choice best describes the overall structure of the text?
     choices:
-      - text: 'It sets out a way of categorizing an artist’s work, allows that the scheme has some value, and then cites qualities of the work that cut across the categories.'
+      - text: 'It reports an inference, questions a distinction on which the inference rests, and then suggests that its conclusion has shaped the perception of its evidence.'
         correct: true
-      - text: 'It distinguishes two parts of an artist’s work, relates one of them to his background, and then argues that the other better expresses his convictions.'
+      - text: 'It reports an inference, attributes a difference on which the inference rests to a technical constraint, and then supplies firmer grounds for the same conclusion.'
         mistake: |-
-          Chambi’s origin is mentioned, and the commissioned portraits prove to be perceptive. But the author never ranks them higher; the point is that each group shaped the other.
-      - text: 'It outlines a division in an artist’s work, credits the division with explaining his motives, and then illustrates the contrasting techniques that set the two parts apart.'
+          Chambi’s words are firmer grounds, but the camera explains no difference. It held “everyone” still, which is the author’s reason for doubting that the two groups’ postures differ at all.
+      - text: 'It reports an inference, objects that the evidence for it is ambiguous, and then concedes that an artist’s testimony shows that evidence to have been read correctly.'
         mistake: |-
-          The “while” sentence has the form of a contrast, but each group is given the technique you’d expect for the other. That blurs the division instead of illustrating it.
-      - text: 'It presents an interpretation of an artist’s career, concedes that it fits his earlier work, and then describes how his later work merged two styles.'
+          The author concedes what Chambi felt, not that the poses show it. “Indeed” sounds like agreement but introduces the suspicion that admirers see what they were told to expect.
+      - text: 'It reports an inference, disputes a contrast on which the inference rests, and then suggests that an artist’s statements have been construed to fit his works.'
         mistake: |-
-          There is a concession and a blending of styles, but no timeline. The author concedes that Chambi had noncommercial commitments, not that the division once held true.
+          This runs the influence backward. What Chambi said is “hardly in question”; it is the portraits that are being read to fit his known views.
     rationale: |-
-      The author describes a split between paid and personal photographs, then grants that it has a “merit.” After “But,” the evidence crosses the line in both directions: villagers get society-portrait treatment, and landowners get documentary scrutiny.
-      A sentence built as a contrast doesn’t always separate two things. Check which quality is attached to which subject before deciding what it proves.
+      Admirers infer Chambi’s sympathies from a contrast between “rigidity” and “stillness.” The author doubts that those postures really differ. The ending accepts that Chambi had such sympathies but wonders whether anyone would see them in the portraits without being told first. In other words, admirers begin with the conclusion and then find it in the pictures.
+      A claim can be true even though the argument for it runs in a circle.
 
   - id: tsp-045
     difficulty: medium
@@ -558,35 +559,36 @@ questions:
     topic: 'poem: last bus home'
     passage: |-
       The following text is from a poem.
-      > All day I have been wanted: by the phone,
-      > The till, the bell, the man who lost his hat;
-      > And soon, uphill, a lamp I call my own
-      > Will want me too, and I am glad of that.
-      > But here, between, where no one knows my name
-      > And six tired strangers sway as if one stem
-      > Had borne us all, I’m no one’s praise or blame,
-      > And owe no more than knee room, even to them.
-      > Driver, I would not have you miss my street.
-      > I only ask, if there’s a light ahead
-      > Deciding, and the choice is yours to meet
-      > Or beat it, that you let it come up red.
+      > From the last bus, all kitchens look forgiven.
+      > I ride past, pricing other people’s lamps,
+      > and, where a detour turns us, pick the best:
+      > gold, with a bowl, and someone’s lifted arm—
+      > and know the bowl. I know what chipped it, too,
+      > and what that arm and I left half unsaid.
+      > Here I should learn that all the rest are paint,
+      > each with its chip, were I let in to look.
+      > No doubt. But who appointed nearness judge?
+      > For years I’ve stood too close to see that room.
+      > Tonight a passenger who owed it nothing,
+      > with all the town to choose from, called it gold.
+      > I ring the bell. I mean to hear him out.
     stem: |-
       Which choice best describes the overall structure of the text?
     choices:
-      - text: 'The speaker recalls the demands of a workday, admits to dreading similar demands at home, and then pleads to be carried somewhere else.'
+      - text: 'The speaker admires a scene, is reminded by it of the flaws in a more familiar one, and then takes comfort in supposing that such flaws are universal.'
         mistake: |-
-          Home will “want” the speaker too, but the speaker is “glad of that” and tells the driver not to miss the street. There is no dread or wish to escape.
-      - text: 'The speaker contrasts a workplace with a welcoming home, regrets going unrecognized among strangers, and then makes a request meant to shorten the trip.'
+          There is only one kitchen: the speaker knows the bowl because it is his. And he passes over the thought that every home has flaws with a brief “No doubt.”
+      - text: 'The speaker admires a scene, realizes that it is a familiar one, and then resolves to seek the opinion of someone else who can view it impartially.'
         mistake: |-
-          Being nameless may sound lonely, but here it is a relief from owing anything. A red light would also lengthen the ride, not shorten it.
-      - text: 'The speaker lists the obligations of two settings, discovers a deeper obligation to fellow travelers, and then seeks a little more time in their company.'
+          The “passenger” sounds like a second person, but the one who picked that kitchen and called it “gold” was the speaker himself, a moment before he recognized it.
+      - text: 'The speaker admires a scene, recalls troubles that its appearance conceals, and then disputes the idea that other such scenes conceal troubles too.'
         mistake: |-
-          The image of one stem suggests closeness, and the speaker does want more time. But these strangers are owed “no more than knee room”; their appeal is that they ask nothing.
-      - text: 'The speaker acknowledges the claims made by two places, savors a respite from both, and then hopes to defer an arrival that is nonetheless desired.'
+          “But” does signal resistance, though “No doubt” has just granted that other homes have their chips. He disputes only that the close view of a home is the authoritative one.
+      - text: 'The speaker admires a scene, finds that he has private knowledge of it, and then declines to assume that this knowledge discredits his admiration.'
         correct: true
     rationale: |-
-      Take the poem four lines at a time. First, work and home both “want” the speaker. Next, the bus “between” them is a place of owing almost nothing. Last, the speaker still wishes to get home but asks for a red light, a small delay.
-      Poems often hold two feelings together, so distrust a summary that flattens one of them.
+      The speaker picks the loveliest kitchen in town and then, having come by a detour, recognizes it as his own, quarrels and all. The expected lesson is that distant views deceive. He asks instead why “nearness” should be the judge. The unbiased “passenger” is himself a moment earlier, and he decides to take that first impression seriously.
+      When a speaker says what he “should” learn, expect him to learn something else.
 
   - id: tsp-050
     difficulty: medium

@@ -137,24 +137,24 @@ questions:
     difficulty: hard
     topic: teosinte domestication
     passage: |-
-      Teosinte, whose dozen or so kernels are sealed in stony cases, is so unlike maize that some botanists denied that early farmers could have derived the one from the other; the necessary changes seemed too numerous. Crossbreeding experiments indicated, however, that the most conspicuous differences trace to only about five regions of the genome. Yet to show that the transformation was feasible is not to show why anyone began it: foragers could not have foreseen maize, and teosinte’s grain, as it then was, hardly repaid the labor of extracting it. It may be that the plant was first tended for its sugary stalk, and that the rare exposed kernel was noticed only because people were already at hand.
+      When maize is crossed with its wild ancestor, teosinte, ears resembling one parent’s or the other’s reappear in later generations often enough to imply that only about five regions of the genome govern the essential differences. Some have inferred that domestication was correspondingly swift; others, citing excavated cobs that enlarge by small increments over millennia, that it was protracted. <u>The oldest of those cobs, though shorter than a finger, already bore exposed kernels on an axis that did not shatter, and by such criteria would be scored as maize in any cross.</u> The second group, it seems, has been timing a career rather than a birth. The first, for its part, has a count of the steps and no record of the intervals between them.
     stem: |-
-      Which choice best describes the overall structure of the text?
+      Which choice best describes the function of the underlined sentence in the text as a whole?
     choices:
-      - text: 'It reports an objection to an account of a crop’s origin, cites findings that seemed to answer the objection, and then offers a reason to doubt the accuracy of those findings.'
+      - text: 'It indicates that the traits defining maize arose in quick succession, thereby settling the dispute in favor of the first group.'
         mistake: |-
-          “Yet” seems to signal doubt about the experiments, but the author accepts what they showed. The complaint is that they don’t address a different matter, people’s motive.
-      - text: 'It notes a puzzle about why people first tended a plant, summarizes experiments intended to solve the puzzle, and then proposes a solution that better fits the results.'
+          “Already” sounds like speed, but the cobs show only that the traits had appeared by then. The last sentence says that the first group has no record of the timing either.
+      - text: 'It exposes a looseness in the criteria applied in the crosses, thereby explaining why the first group underestimated the time required.'
         mistake: |-
-          The puzzle about motive arises only after the experiments are described. They tested whether the change was possible, and the stalk idea isn’t drawn from their results.
-      - text: 'It presents a doubt about a crop’s ancestry, describes evidence that weakens the doubt, and then raises and tentatively answers a question that the evidence leaves open.'
+          Counting a tiny cob as maize may seem lax, but the author adopts that standard and turns it against the second group. Nobody is shown to have underestimated anything.
+      - text: 'It gives a reason to think that the change documented by the second group is not the one whose duration is in dispute.'
         correct: true
-      - text: 'It describes skepticism about a link between two plants, explains how experiments supported the link, and then speculates about what the skeptics’ motives may have been.'
+      - text: 'It identifies a point of agreement between the two groups’ evidence, thereby allowing the duration in dispute to be estimated more closely.'
         mistake: |-
-          The first two parts fit, and the ending does speculate about motives. But they are the motives of ancient foragers, not those of the doubting botanists.
+          The sentence does connect the cobs with the crosses, but no better estimate results. The text ends with neither kind of evidence able to say how long domestication took.
     rationale: |-
-      The botanists doubted that teosinte could become maize, and the experiments weakened that doubt by showing how few major changes were needed. The author then separates “could it happen?” from “why did anyone start?” and offers a guess, marked by “it may be,” about the sweet stalk.
-      A contrast word doesn’t always reject what came before. It can also mark the limit of what has been shown.
+      The dispute is over how long teosinte took to become maize. The second group points to slowly growing cobs, but the underlined sentence says that even the oldest were already maize. Those cobs record the crop’s later improvement (its “career”), not its origin (its “birth”). The first group can’t time the origin either.
+      Disqualifying one side’s evidence doesn’t prove the other side right.
   - id: tsp-058
     difficulty: medium
     topic: 'poem: empty swimming pool'
@@ -257,24 +257,24 @@ questions:
     difficulty: hard
     topic: Francis Kéré's schools
     passage: |-
-      Admirers of the primary school that architect Francis Kéré completed in Gando, Burkina Faso, in 2001 often call it a return to tradition: its walls are of local clay, and villagers raised them. The description is well meant, but clay as customarily used there erodes in the rains, and residents were at first wary of it for that very reason. Kéré strengthened it with cement, pressed it into uniform blocks, and sheltered it beneath sheet metal—the material that makes many of the region’s classrooms stifling—lifted on steel trusses so that air could pass underneath. To see only continuity here is to overlook how little, inherited or imported, he was willing to take as he found it.
+      The clay-block school that Francis Kéré completed in Gando, Burkina Faso, in 2001 is often held up as a model for other villages, its walls having come from local soil and labor. A skeptic might answer that the scarce ingredient was Kéré. Residents who had watched clay erode in the rains were wary of it, and it took a son of the village, returned with the prestige of European training, to persuade them that the material, stabilized and well roofed, would last; few villages have such a person to call on. All this may be granted. But personal credit is needed in proportion as a claim must be taken on trust, and Kéré was vouching for walls that no one could yet go and inspect. They have now stood through more than twenty rainy seasons.
     stem: |-
       Which choice best states the main purpose of the text?
     choices:
-      - text: 'To argue that a building praised for reviving local methods in fact demonstrates the superiority of imported ones'
+      - text: 'To argue that a project’s durability shows its success to have depended less on its architect’s standing than a skeptic might suppose'
         mistake: |-
-          Cement and steel matter, but imported sheet metal is described as making classrooms stifling. Kéré had to rethink the imported material just as he did the local one.
-      - text: 'To explain how an architect modified his original design in response to residents’ doubts about a traditional material'
+          The author is answering the skeptic, but not on this point. “All this may be granted” accepts that the Gando school could not have been built without Kéré’s standing.
+      - text: 'To defend a project’s value as a model on the grounds that its success has given its architect the standing to win over other communities'
         mistake: |-
-          Residents were wary of clay, but the text mentions no earlier design that their doubts changed. Their wariness is evidence that simply returning to tradition wouldn’t have worked.
-      - text: 'To suggest that admirers of a building have exaggerated the extent to which it relied on local materials and labor'
+          The author does defend the model, but this answer would leave Kéré as the scarce ingredient. Walls that anyone can inspect reduce the need for anybody’s personal credit.
+      - text: 'To concede that a project is unlikely to be emulated while maintaining that time has vindicated the trust placed in its architect'
         mistake: |-
-          The admirers are corrected, though not on these facts. The author accepts the local clay and village labor and disputes only the conclusion that they amount to a return to tradition.
-      - text: 'To contend that a common way of praising a building obscures the degree to which its architect reworked familiar practices'
+          The walls have justified that trust, but the author grants only the skeptic’s facts. The sentence beginning “But” resists the conclusion that other villages can’t follow.
+      - text: 'To suggest that a circumstance without which a project could not have proceeded may, owing to that project, be dispensable elsewhere'
         correct: true
     rationale: |-
-      Admirers call the school “a return to tradition.” The author answers that Kéré changed how clay was used and also how metal roofing was used. The final sentence says that he took little, “inherited or imported,” as he found it. So the praise hides his inventiveness.
-      When an author objects to a view, pin down whether the objection is to its facts or to its interpretation of them.
+      The skeptic says that other villages can’t copy the school because they lack a trusted persuader. The author agrees that Gando needed one, then notes that trust is required only when proof is missing. The standing walls now supply proof. The unstated conclusion is that the next village may not need a Kéré.
+      When a text ends on a bare fact, combine it with the principle just before it.
   - id: tsp-063
     difficulty: medium
     topic: sloth fur algae
@@ -324,24 +324,24 @@ questions:
     difficulty: hard
     topic: Shang oracle bones
     passage: |-
-      Nearly all the writing that survives from China’s Shang dynasty is found on ritual bronzes or on the bones and shells with which kings consulted their ancestors, and it is tempting to conclude that the script was devised for, and confined to, sacred ends. But the inscriptions themselves include a character that appears to depict slips of bamboo or wood bound with cord, and a few were made with a brush, an implement better suited to such slips than to bone. Slips would long since have rotted in the region’s soil. Whatever they may have recorded, a court that kept ledgers and letters by the thousand could have left us much the same remains as one that kept none.
+      Nearly all surviving Shang dynasty writing appears on ritual bronzes or on bones and shells used in divination, whence the thesis that Chinese script arose to serve religion. Opponents point to Mesopotamia, where writing began as bookkeeping, and posit Shang ledgers on bamboo, long since rotted. Proponents retort that one civilization need not repeat another and that they, at least, confine themselves to documents that exist. The first half of the retort is fair. <u>Had Mesopotamia’s scribes kept their accounts on something more perishable than clay, the region’s early writing might be known to us chiefly from stone and metal objects deposited in temples.</u> Not one Shang ledger is conjured up by this reflection, but the scruple on which the proponents pride themselves begins to look like a poor safeguard.
     stem: |-
-      Which choice best states the main purpose of the text?
+      Which choice best describes the function of the underlined sentence in the text as a whole?
     choices:
-      - text: 'To argue that the Shang script was developed for administrative purposes before being adapted to religious ones'
+      - text: 'It reinforces the opponents’ example to show that the two scripts probably arose for the same purpose despite their differing remains.'
         mistake: |-
-          The ledgers and letters are hypothetical. With “whatever they may have recorded,” the author declines to say what the slips held, let alone which use came first.
-      - text: 'To caution that an apparent limit on the uses of Shang writing may reflect only which materials endure'
+          The sentence returns to Mesopotamia but doesn’t revive the analogy. The author agrees that civilizations can differ and admits that “not one Shang ledger” has been established.
+      - text: 'It alters the opponents’ example to show that the proponents’ procedure could lead to a conclusion that is known to be false.'
         correct: true
-      - text: 'To explain how surviving inscriptions allow scholars to infer the contents of Shang documents that have perished'
+      - text: 'It reexamines the opponents’ example to suggest that the accepted account of that script’s origin may be an illusion of preservation.'
         mistake: |-
-          The inscriptions hint that documents on slips existed. Existence is different from contents, which the last sentence treats as unknown.
-      - text: 'To suggest that the evidence for Shang writing on bamboo is too slight to challenge a conclusion about the script'
+          Preservation is the issue, but the bookkeeping origin is treated as secure. The illusion would arise only in the imagined case, in which the accounts had perished.
+      - text: 'It notes a peculiarity of the opponents’ example to explain why the proponents are justified in denying its relevance to China.'
         mistake: |-
-          The evidence is indirect, and the ending stresses uncertainty. But the author uses that evidence to challenge the sacred-only conclusion, not to protect it.
+          Coming right after “is fair,” the sentence looks like support for that concession. The ending shows that it attacks the retort’s second half, about trusting only surviving documents.
     rationale: |-
-      The tempting conclusion is that Shang writing was only religious. The author notes signs of writing on slips, which would have rotted, and says that the remains could look the same whether or not everyday records were kept. So the surviving sample can’t prove the conclusion.
-      Showing that a claim is unproven is more modest than arguing for its opposite. Match your answer to the author’s level of certainty.
+      The proponents rely only on surviving documents. The underlined sentence tests that method where the answer is known: Mesopotamian writing began as bookkeeping. If those accounts had rotted, only temple objects might remain, and the method would wrongly point to a religious origin. So it is “a poor safeguard,” though nothing has been proved about the Shang.
+      A hypothetical case may test a way of reasoning without supporting either side’s conclusion.
   - id: tsp-066
     difficulty: easy
     topic: used-car information asymmetry
@@ -564,7 +564,7 @@ questions:
     difficulty: hard
     topic: locust phase change
     passage: |-
-      Desert locusts that normally shun one another begin, after a few hours of jostling, to seek company, and the resulting crowds ensure further jostling. Since outbreaks follow rains that swell locust populations, one might treat the transformation as a function of abundance and forecast swarms by counting insects. But a locust registers only contact, not census totals. A large population dispersed over uniformly green terrain may remain solitary, while a smaller one, funneled onto the last patches of vegetation as the land dries, crosses the threshold. Rain supplies the multitude; it may be the rain’s failure that assembles it, and at just the point when falling counts would seem to signal a reprieve.
+      Desert locusts that normally shun one another begin, after a few hours of jostling, to seek company, and the resulting crowds ensure further jostling. Since outbreaks follow rains that swell locust populations, one might treat the transformation as a function of abundance and forecast swarms by counting insects. But a locust registers close encounters, not census totals. A large population dispersed over uniformly green terrain may remain solitary, while a smaller one, funneled onto the last patches of vegetation as the land dries, crosses the threshold. Rain supplies the multitude; it may be the rain’s failure that assembles it, and at just the point when falling counts would seem to signal a reprieve.
     stem: |-
       Which choice best states the main purpose of the text?
     choices:
@@ -580,5 +580,5 @@ questions:
         mistake: |-
           Forecasts may go wrong, but not through miscounting. Even a perfectly accurate total would mislead, since a small, crowded population can transform while a large, scattered one doesn’t.
     rationale: |-
-      The seemingly sensible indicator is the number of locusts. The actual trigger is physical contact, which depends on how tightly the insects are packed. As vegetation shrinks, crowding can rise even while numbers drop, so a count could suggest safety just as a swarm is forming.
+      The seemingly sensible indicator is the number of locusts. The actual trigger is close contact, which depends on how tightly the insects are packed. As vegetation shrinks, crowding can rise even while numbers drop, so a count could suggest safety just as a swarm is forming.
       “One might” often introduces the idea that an author means to correct. Look for the purpose in that correction.

@@ -74,32 +74,32 @@ questions:
     topic: 'poem: peeling an orange'
     passage: |-
       The following text is from a poem.
-      > My father peeled an orange in one piece,
-      > his thumb unhurried, circling the fruit,
-      > then coiled the empty rind back into shape
-      > and gave me all the sections, one by one.
-      > He never was a man for tender speeches.
-      > I used to wait for them. I did not know
-      > that I was hearing one each winter night,
-      > there at the table, juice upon my chin,
-      > while he wiped off his hands and asked for nothing.
+      > The train is late. The waiting room is gray:
+      > gray floor, gray coats, gray snow against the door.
+      > We’ve sat an hour and haven’t said a word.
+      > Then someone digs her thumb into an orange,
+      > and all at once the air is full of summer.
+      > A man looks up. A child forgets to fuss.
+      > The peel unwinds, the one bright thing for miles,
+      > and all along the bench we breathe it in
+      > and smile like people sitting in the sun.
     stem: |-
       Which choice best states the main purpose of the text?
     choices:
-      - text: 'To convey the speaker’s realization that a father’s simple act was an expression of love'
+      - text: 'To show how a small act lifts the mood in a dreary place'
         correct: true
-      - text: 'To describe the speaker’s efforts to master a father’s way of peeling fruit'
+      - text: 'To recall a trip that the speaker took on a summer day'
         mistake: |-
-          The father’s technique is described with care, but the speaker only watches and eats. Nothing shows the speaker trying to copy it.
-      - text: 'To express the speaker’s lasting anger at a father who rarely spoke kindly'
+          Summer and sun are mentioned, but only to describe how the orange makes people feel. The coats and the snow show that it is winter.
+      - text: 'To praise a traveler for sharing her food with strangers'
         mistake: |-
-          The speaker once waited for tender words, but “I did not know” marks a change. The present feeling is appreciation, not anger.
-      - text: 'To recall the long speeches that the speaker’s father gave on winter nights'
+          Everyone on the bench enjoys the orange, but only by seeing and smelling it. The woman is never said to offer anyone a piece.
+      - text: 'To express the speaker’s growing annoyance at a long delay'
         mistake: |-
-          This takes “hearing one” literally. The father made no speeches; handing over the orange was his way of saying something tender.
+          The late train sets the gloomy scene in the first three lines. After that the gloom fades, and the speaker ends up smiling with the others.
     rationale: |-
-      The father never made “tender speeches,” but the speaker now sees that “I was hearing one each winter night.” That “speech” was the orange, patiently peeled and given away. The poem records the discovery that this was love.
-      In a poem about a memory, look for the line where the speaker understands something that wasn’t clear at the time.
+      The poem begins in a gray, silent waiting room. “Then” marks the turn: someone peels an orange, and its scent and color make people look up and smile. The poem exists to show that change.
+      Compare the feeling at the start of a poem with the feeling at the end, and ask what made the difference.
 
   - id: tsp-080
     difficulty: medium
@@ -128,24 +128,24 @@ questions:
     difficulty: hard
     topic: Piri Reis map
     passage: |-
-      On the world map that Ottoman mariner Piri Reis drew in 1513, the coast of South America bends sharply eastward, a feature that enthusiasts have taken for Antarctica and hence for proof of some forgotten survey. Historians reply that the bend more likely reflects guesswork or the edge of the parchment. But the rebuttal, sound as it is, has let the enthusiasts choose the subject. In notes on the map itself, Piri explains that he reconciled some twenty sources, including Arab and Portuguese charts and one by Columbus that no longer survives. Few documents show so plainly how knowledge crossed the frontiers of rival powers, and it is this that ought to be famous.
+      Ottoman mariner Piri Reis noted on his world map of 1513 that its many sources included a chart by Columbus, now lost. So illustrious a name might have been invoked merely for effect, and no degree of accuracy in the map’s Caribbean could dispel the suspicion, since any competent chart might have supplied a true coastline. As it happens, Cuba appears as part of a mainland, a notion on which Columbus insisted even as other mapmakers were drawing an island. Those who hope to glimpse the lost chart through Piri’s may take heart, then, though on awkward terms: they can be surest of having Columbus before them just where he is least worth consulting.
     stem: |-
       Which choice best describes the overall structure of the text?
     choices:
-      - text: 'It presents a popular interpretation of an artifact, notes the scholarly response, and then cites the artifact’s own notes to expose a weakness in that response’s reasoning.'
+      - text: 'It raises a doubt about a claim, explains why a document is too inaccurate to dispel the doubt, and then singles out one feature reliable enough to lend the claim support.'
         mistake: |-
-          The author has a complaint about the response but calls it “sound.” The notes are cited to change the subject, not to fault the historians’ reasoning.
-      - text: 'It presents two explanations for a feature of an artifact, indicates which is more plausible, and then supports that judgment by describing the artifact’s sources.'
+          The point is that even perfect accuracy wouldn’t help, since true coastlines could come from anyone. The feature that does help, Cuba’s shape, is useful because it is wrong.
+      - text: 'It raises a doubt about a claim, cites a distinctive error that largely dispels the doubt, and then concludes that a lost source is too flawed to repay further study.'
         mistake: |-
-          The first two steps fit. But the sources aren’t used to explain the bend; they support a separate point about knowledge passing between rival powers.
-      - text: 'It summarizes a dispute about an artifact, sides with one party, and then contends that the dispute has diverted attention from the artifact’s real significance.'
+          “Least worth consulting” describes the spots where Columbus’s geography was wrong, not the whole chart. The author tells those who study the chart to “take heart.”
+      - text: 'It raises a doubt about a claim, discounts one kind of evidence as a test of the claim, and then finds support of another kind while noting a limitation inherent in it.'
         correct: true
-      - text: 'It summarizes a dispute about an artifact, finds merit in each position, and then suggests that a source that has since been lost could reconcile the two.'
+      - text: 'It raises a doubt about a claim, specifies the kind of evidence that would dispel the doubt, and then reports that a document offers encouraging but incomplete evidence of that kind.'
         mistake: |-
-          A lost chart and the word “reconciled” both appear, but Piri was reconciling his sources. The author grants nothing to the Antarctica theory.
+          The only test named in advance is accuracy, and it is named as one that couldn’t dispel the doubt. The evidence that follows is of the opposite kind, an error.
     rationale: |-
-      Enthusiasts and historians argue over the bend, and the author backs the historians (“sound as it is”). Then comes the turn: the argument has “let the enthusiasts choose the subject.” What “ought to be famous” is the map’s record of shared knowledge.
-      Evidence late in a text doesn’t always serve the opening debate. Ask which claim it actually supports.
+      The claim is that Piri used Columbus’s chart, and the doubt is that he was name-dropping. Accuracy can’t test this, because correct maps all look alike. A mistake typical of Columbus can, and Cuba supplies one. The catch is built in: this method identifies Columbus’s contribution most surely where he was wrong.
+      Decide what question a detail answers. An error is bad geography but can be excellent evidence of copying.
 
   - id: tsp-082
     difficulty: easy
