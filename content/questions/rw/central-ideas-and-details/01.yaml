@@ -151,24 +151,24 @@ questions:
     difficulty: hard
     topic: negotiation first offers
     passage: |-
-      Negotiators are often urged to make the first offer, since final prices tend to settle near it. In simulated equipment sales, psychologist Anjali Saxena found that sellers who opened did outearn those who waited, provided that price was the sole issue. She then added a second issue, delivery date, on which both parties, unbeknownst to each other, preferred the same outcome. Opening offers now had to specify a date. These offers pulled the ensuing discussion of price toward themselves as strongly as before, yet sellers who opened fared worse overall: many buyers, on seeing the proposed date, feigned reluctance to accept it and agreed only in exchange for a last-minute discount.
+      Sellers who make the first offer tend to secure higher prices, an advantage usually credited to anchoring: any salient figure, however arbitrary, drags a buyer’s estimate of an item’s worth toward itself. Psychologist Anjali Saxena had sellers in simulated negotiations open with identical high figures, which buyers were told had been either chosen by the seller or assigned by lottery. Privately appraising the item just afterward, these two groups exceeded by equal margins the appraisals of a third, which had received no opening offer. The prices eventually paid divided the groups differently: buyers with no reason to think that the figure disclosed anything of the seller’s resolve paid no more than the third group did, and considerably less than the remaining buyers.
     stem: |-
-      Based on the text, why did sellers who made the first offer lose their advantage when the second issue was added?
+      Based on the text, what do Saxena’s results indicate about the advantage of making the first offer?
     choices:
-      - text: 'Their offers had less influence on the discussion of price once buyers had another issue to consider.'
+      - text: 'It can arise even when buyers are free of the bias that is usually held responsible for it.'
         mistake: |-
-          It would be a natural explanation, but the text excludes it: the offers pulled the price discussion toward themselves “as strongly as before.”
-      - text: 'Their offers specified a date that buyers found too inconvenient to accept without compensation.'
+          This turns the finding around. Saxena observed the bias without the advantage, not the advantage without the bias: the only group that paid extra also gave inflated appraisals.
+      - text: 'It depends on buyers’ treating a deliberately chosen figure as a better guide to an item’s worth than an arbitrary one.'
         mistake: |-
-          That is what buyers wanted sellers to believe. “Feigned” means pretended, and both parties actually preferred the same delivery date.
-      - text: 'Their offers included a discount that was intended to win buyers’ agreement on the delivery date.'
+          The figure’s source did affect prices, but not by changing what buyers thought the item was worth. Chosen and random figures raised appraisals “by equal margins.”
+      - text: 'It disappears when a figure is known to be arbitrary, contrary to the usual account’s claim that such figures sway estimates.'
         mistake: |-
-          Sellers did end up trading a discount for the date, but that came at the last minute, in response to buyers. It wasn’t in the opening offers.
-      - text: 'Their offers enabled buyers to present as a concession something that the buyers themselves wanted.'
+          The advantage did disappear, but that particular claim was confirmed. Buyers who thought the figure came from a lottery raised their estimates as much as the others did.
+      - text: 'It does not follow automatically from the distortion of judgment that is commonly invoked to explain it.'
         correct: true
     rationale: |-
-      Link two separated details. Both sides secretly preferred the same date, and the seller’s opening offer revealed that preference. Buyers then “feigned,” or faked, reluctance and collected a discount for accepting the date they wanted anyway. They made it look like a concession, something given up.
-      In a dense study description, keep track of who knows what at each stage. Here, going first gave information away.
+      Track two measurements separately. Appraisals rose equally whether the figure seemed chosen or random, so anchoring occurred in both groups. Yet the lottery group, for whom the figure revealed nothing about the seller, paid no extra. Anchoring was present and the advantage was absent, so anchoring alone doesn’t produce it.
+      Showing that a cause isn’t enough for an effect is different from showing that the effect can occur without it.
 
   - id: cid-008
     difficulty: easy
@@ -229,24 +229,24 @@ questions:
     difficulty: hard
     topic: Nana Asma’u’s teachers
     passage: |-
-      Nana Asma’u, a nineteenth-century scholar in what is now Nigeria, trained women known as *jajis* to carry her instructional poems to villages, where learners committed them to memory. Because the poems circulated aloud, it is tempting to regard the network as an alternative to the region’s manuscript culture. But Asma’u composed in writing, often reworking learned texts, and some of her verses are so compressed—one is little more than a rhymed inventory of the Qur’an’s chapters—that a listener who merely memorized them would have acquired an outline with scarcely any content. Such verses presuppose a teacher able to expand each line from her own training.
+      Nana Asma’u, a nineteenth-century scholar in what is now Nigeria, trained women known as *jajis* to carry her instructional poems to villages. Some of the poems are expansive; others are so compressed—one is little more than a rhymed inventory of the Qur’an’s chapters—that it is tempting to infer that she thought their hearers capable of only the rudiments. One historian objects that this inference mistakes the script for the lesson. Nor will she accept the flattering alternative, that villagers were expected to reconstruct the omitted matter for themselves. What an author commits to verse in such a system, she argues, is a remainder: all that is to be conveyed, less whatever can safely be left to the conveyance.
     stem: |-
-      What does the text indicate about the *jajis*?
+      Suppose that two of Asma’u’s poems, one expansive and one compressed, were the basis of equally thorough lessons. Based on the text, the historian would most likely draw which conclusion?
     choices:
-      - text: 'They condensed Asma’u’s written poems into outlines that villagers could more readily memorize.'
+      - text: 'Asma’u expected those who taught the expansive poem to have been more fully trained in its subject.'
         mistake: |-
-          The verses do resemble outlines, but Asma’u wrote them that way. The teachers worked in the opposite direction, expanding on each compressed line.
-      - text: 'They offered villagers a form of education that was largely independent of written scholarship.'
+          A fuller poem may seem to call for a more learned teacher. On the historian’s account, fullness does the teacher’s work for her; it is the compressed poem that demands training.
+      - text: 'Asma’u credited the hearers of the compressed poem with a greater ability to work out what it left unsaid.'
         mistake: |-
-          This is the view that the author calls “tempting” and then rejects. The poems were composed in writing and often drew on learned texts.
-      - text: 'They were expected to know more about the poems’ subjects than some of the poems stated.'
+          Someone had to fill the gaps, but not the hearers. This is the “flattering alternative” that the historian refuses along with the unflattering one.
+      - text: 'Asma’u was less prepared to rely on the *jajis*’ own knowledge in the case of the expansive poem.'
         correct: true
-      - text: 'They relied on manuscripts when teaching because some poems were too dense to be memorized.'
+      - text: 'Asma’u considered more of the compressed poem’s subject matter safe to withhold from village learners.'
         mistake: |-
-          The poems had written origins, but learners did memorize them. Compression made some verses uninformative on their own, and teaching from manuscripts is never mentioned.
+          The phrase “safely be left” suggests this, but material left out of the verse still reached learners through the teacher. Both lessons were equally thorough, so nothing extra was withheld.
     rationale: |-
-      The *jajis* are named only once, but they return in the last sentence as “a teacher.” Some verses were bare outlines, and they “presuppose,” or take for granted, someone who could expand each line from her training. The teachers must have been expected to bring knowledge that the verses left out.
-      Follow a subject even when the author renames it; the evidence may be far from the word in the question.
+      Decode the last sentence. The “conveyance” is whatever carries the poem, namely the *jaji*. So a poem equals the whole lesson minus what the teacher can be trusted to add. If two lessons are equally thorough, the fuller poem is the one for which less was entrusted to the teacher.
+      When an author gives an abstract formula, replace each term with the person or thing it stands for.
 
   - id: cid-011
     difficulty: medium
@@ -298,24 +298,24 @@ questions:
     difficulty: hard
     topic: tap dance challenges
     passage: |-
-      In the street-corner and backstage contests where early tap dancers tested one another, steps were stolen constantly, and accounts of the period dwell on the resulting feuds. Such accounts can leave the impression of an art hobbled by its lack of enforceable ownership. But a dancer who reproduced a rival’s step exactly won only derision; to prevail, one had to return it recognizable yet altered, with an accent displaced or a turn added. Its originator, no longer able to astonish with it, was in turn obliged to devise something else. The insecurity of any dancer’s hold on a step was, in effect, what kept the common stock of steps growing.
+      Early tap dancers had little legal recourse against imitators, but a performer seen to reproduce another’s step exactly risked derision, and so borrowers learned to alter what they took. Some scholars cite this etiquette as proof that custom can secure to originators the credit that makes invention worthwhile. Yet derision requires spectators who recognize a source, and spectators, having no register of priority to consult, assigned a step to whomever they had first seen perform it—as a rule, the dancer with the widest bookings. An obscure dancer whose step had been lifted intact by a headliner thus had a pressing reason to devise another, though hardly the reason that those scholars have in mind.
     stem: |-
-      Which choice best states the main idea of the text?
+      Based on the text, what was the obscure dancer’s “pressing reason” to devise another step?
     choices:
-      - text: 'Though it may look like a hindrance, the taking of steps in tap contests spurred invention by those on both sides of the exchange.'
+      - text: 'The sanction that was supposed to deter imitators was now liable to fall on the very person it should have protected.'
         correct: true
-      - text: 'Though tap dancers had no formal ownership of their steps, the threat of ridicule largely kept rivals from taking one another’s material.'
+      - text: 'The step was now so widely performed that spectators had ceased to regard it as any one dancer’s property.'
         mistake: |-
-          Ridicule punished exact copies only. It shaped how dancers took material without stopping them: the text says that steps were “stolen constantly.”
-      - text: 'Though accounts of early tap emphasize feuds, dancers generally welcomed the chance to contribute to a shared stock of steps.'
+          Overexposure is a familiar reason to retire a trick, but these spectators did assign the step an owner. The trouble is that they picked the wrong one.
+      - text: 'The credit that the step had earned its originator could be sustained only by further invention.'
         mistake: |-
-          A common stock did grow, but as a side effect of rivalry. The author never denies the feuds or claims that dancers were glad to share.
-      - text: 'Though tap contests produced many new steps, they tended to reward dancers who altered steps more than those who originated them.'
+          Credit as a spur to invention is what the scholars have in mind. This dancer earned none, since most spectators saw the headliner perform the step first.
+      - text: 'The etiquette that had failed to protect the first step would oblige the headliner to alter any later ones.'
         mistake: |-
-          Altering a step could win a contest, but the text doesn’t weigh the rewards of altering against those of originating. Its concern is the art’s growth.
+          Borrowers altered steps only for fear of being recognized as copiers. A headliner, whom spectators would again see first, could take a second step as safely as the first.
     rationale: |-
-      The author raises an impression, that stealing “hobbled” (held back) tap, and answers it after “But.” The thief had to alter the step, and the originator had to invent another. Both were pushed to create, which is why the last sentence credits insecurity for the art’s growth.
-      When every choice opens with a reasonable concession, judge the main clauses. That is where each one makes its real claim.
+      Join two rules. Dancers seen copying a step were derided, or mocked, and spectators thought that a step belonged to whoever they saw do it first, usually the star. An unknown who kept performing his or her own step would therefore look like the thief and suffer the mockery meant for imitators.
+      When an author leaves a conclusion unstated, apply the passage’s rules to the case from the observers’ point of view.
 
   - id: cid-014
     difficulty: easy
@@ -461,24 +461,24 @@ questions:
     difficulty: hard
     topic: bottle deposit programs
     passage: |-
-      Under a bottle deposit program, shoppers pay a small surcharge that is refunded when they return the container. Some programs cover their operating costs with the deposits that go unclaimed, an arrangement praised for sparing taxpayers and charging only those who fail to recycle. Economist Marta Puig notes, however, that every additional container returned both adds a handling expense and removes a forfeited deposit. A program so financed is most comfortably solvent when it is performing indifferently, and its administrators, however committed to recycling, may find that they can ill afford the extra return sites or publicity that would raise participation—less because such measures are expensive than because they might work.
+      Under a bottle deposit program, shoppers pay a surcharge that is refunded when they return the container. Some programs have no income but the deposits that go unclaimed, and few expenses but a fixed fee paid to processors for each container that comes back. Economist Marta Puig describes one such program that doubled its deposit and found, the number of beverages sold having held steady, that its income was just what it had been before. Legislators, who had been promised both an environmental and a fiscal dividend, took the unmoved figure to mean that the measure had been inert in both respects. Puig maintains that the figure, rightly understood, is enough to refute them.
     stem: |-
-      Which choice best states the main idea of the text?
+      Based on the text, Puig would most likely say that doubling the deposit had which result?
     choices:
-      - text: 'A seemingly attractive way of funding deposit programs can put their financial health at odds with their purpose.'
+      - text: 'It furthered the program’s environmental purpose while eroding the program’s financial position.'
         correct: true
-      - text: 'Deposit programs often perform indifferently because return sites and publicity cost more than administrators anticipate.'
+      - text: 'It left shoppers’ habits much as they were while making each discarded container more lucrative for the program.'
         mistake: |-
-          The last sentence plays down the price of those measures. The larger danger is that they would succeed, bringing back containers and draining the program’s income.
-      - text: 'Deposit programs that rely on unclaimed refunds tend to be run by people more interested in revenue than in recycling.'
+          Each discarded container did bring in twice as much. But if habits hadn’t changed, the program’s income would have doubled instead of staying level.
+      - text: 'It furthered the program’s environmental purpose without making the program any better or worse off financially.'
         mistake: |-
-          The text blames the funding arrangement, not anyone’s values. Administrators face the bind “however committed to recycling” they may be.
-      - text: 'A widely praised way of funding deposit programs places an unfair share of the cost on those who do not recycle.'
+          Level income makes this tempting, but income is only half of a budget. More containers came back, and the program had to pay a fee on each one.
+      - text: 'It improved the program’s financial position by reducing the number of containers for which the program had to pay.'
         mistake: |-
-          People who don’t recycle do bear the cost, but that is presented as a reason for praise. Puig’s objection has nothing to do with fairness.
+          What fell was the number of unreturned containers, which cost the program nothing. Fees are paid on returned containers, and there were more of those.
     rationale: |-
-      These programs live on deposits that nobody claims. Each returned bottle therefore raises costs and cuts income, so the program is most “solvent” (able to pay its bills) when recycling is mediocre. Achieving its goal would threaten its budget.
-      The correct main idea is sometimes worded far more abstractly than the passage. Test it by filling in the specifics: the “purpose” here is getting containers returned.
+      Each unclaimed deposit was worth twice as much, yet income didn’t change, so only half as many containers went unreturned. With sales steady, more must have come back: an environmental gain. But each returned container costs a fee, so expenses rose while income stood still. The legislators were wrong in both respects.
+      When a total stays level although one of its factors has changed, ask what else must have moved.
 
   - id: cid-021
     difficulty: easy
@@ -530,24 +530,24 @@ questions:
     difficulty: hard
     topic: tiger moth clicks
     passage: |-
-      Some tiger moths click ultrasonically when bats attack. The clicks might startle bats, in which case their effect should fade with exposure; advertise toxicity, in which case it should emerge only as bats learn to associate the sound with a foul taste; or disrupt echolocation, in which case experience should matter little. Biologist Tomás Fonseca presented captive-reared bats with two clicking species over eight nights. Bats captured the first species readily at the outset but seldom by the end, whereas they missed the second at a consistently high rate throughout. When Fonseca silenced moths of both species, the same bats caught them all easily, though they ate only those of the second.
+      Some tiger moths click ultrasonically when bats attack. The clicks might startle bats, in which case the protection they afford should wane with exposure; advertise toxicity, in which case it should develop only as bats come to associate the sound with a foul taste; or disrupt echolocation, in which case experience should be immaterial. Biologist Tomás Fonseca found that captive-reared bats, new to clicking prey, captured about a third of the moths of one species on each of eight successive nights, and he concluded that the clicks disrupt echolocation. A colleague, noting that the bats spat out what they caught, objects that the conclusion follows only if the clicks are presumed to work in just one way.
     stem: |-
-      Based on the text, what do Fonseca’s results indicate about the moths of the second species?
+      Based on the text, the colleague most likely thinks that Fonseca’s result could have arisen in which way?
     choices:
-      - text: 'They are palatable to bats, and their clicks likely make them harder for bats to locate.'
+      - text: 'As the bats were growing accustomed to hearing the sound, they were also acquiring a reason to take it seriously.'
         correct: true
-      - text: 'They are palatable to bats, and their clicks likely work by catching bats off guard.'
+      - text: 'As the bats were being disoriented by the sound, they were also learning that the moths were not worth pursuing.'
         mistake: |-
-          The bats did eat these moths. But a startle effect should fade with exposure, and the bats kept missing at the same rate for eight nights.
-      - text: 'They are distasteful to bats, and their clicks likely remind bats of earlier encounters.'
+          This combines two functions and uses the foul taste, but it predicts the wrong pattern. Steady disruption plus a growing aversion would make captures fall from night to night.
+      - text: 'As the bats were ceasing to be alarmed by the sound, they were also discovering that its warning was empty.'
         mistake: |-
-          This describes the first species, which bats gradually stopped catching and refused to eat. Bats missed the second species from the very first night.
-      - text: 'They are palatable to bats, and their clicks likely lead bats to mistake them for the first species.'
+          Both changes would make the bats bolder, so captures would rise. The warning wasn’t empty, either: the bats spat out the moths that they caught.
+      - text: 'As the bats’ initial distaste for the moths was wearing off, they were also becoming more easily unsettled by the sound.'
         mistake: |-
-          Mimicry would work only after bats had learned to avoid the first species. The second was protected at the outset, when bats still captured the first.
+          Two opposed trends could cancel, but each of these runs backward. According to the text, startle fades with exposure, while avoidance of a foul taste has to be learned.
     rationale: |-
-      Match each result to a prediction. Bats missed the second species at a steady rate, so experience didn’t matter, which is the sign of disrupted echolocation (the bats’ way of locating prey by sound). Once those moths were silenced, bats caught and ate them, so they are palatable, or fine to eat.
-      With several hypotheses, jot down the pattern each predicts: fading, growing, or steady.
+      Fonseca reads a steady capture rate as a sign that experience doesn’t matter. The colleague suspects that the clicks work in two ways at once, and the spitting shows that a warning is possible. A startle effect that fades and a learned warning that grows could add up to steady protection with no disruption at all.
+      Write down the trend that each hypothesis predicts, then see which combination produces the observed result.
 
   - id: cid-024
     difficulty: medium

@@ -430,24 +430,24 @@ questions:
     topic: 'fiction: new shepherd counts flock'
     passage: |-
       The following text is from a short story. Pemba is learning to herd from his aunt.
-      Three times he counted them through the gap, and three times they came to eighty-four, which was what they ought to come to. He reported this with some ceremony. His aunt, who had been looking not so much at the sheep as over them, the way one listens to a familiar tune, said that the ewe with the torn ear was not there. He said, respectfully, eighty-four. “Then somebody down the valley has also been counting,” she said, reaching for her stick, “and is one short, or else is just as pleased with himself as you are.”
+      His aunt never counted. She looked not so much at the sheep as over them, the way one listens to a familiar tune, and it was her boast that nothing could be amiss in the flock without her knowing. That evening she had remarked at a glance that the torn-eared ewe was lagging—one could hear the creature now, complaining on the far slope—and had returned to her tea. Pemba, meanwhile, counted the rest through the gate three times, and reported, with some ceremony, the full eighty-four. She set down the cup. Was he sure? He offered to count again. “No, I believe you,” she said sourly, and went and stood a long while at the wall of the pen. “I had hoped for worse from you.”
     stem: |-
-      Based on the text, what does Pemba’s aunt believe about his count?
+      Based on the text, why does Pemba’s report displease his aunt?
     choices:
-      - text: 'It is too high by one, because his eagerness to reach the expected total led him to count an animal twice.'
+      - text: 'It shows that he has arrived at the total he expected instead of attending to the animals in front of him.'
         mistake: |-
-          A missing ewe suggests a miscount, and Pemba is eager. But her “then” accepts his total and explains it by supposing that another herder’s flock is involved.
-      - text: 'It is correct, and it shows that the ewe she had failed to notice must be somewhere among the rest.'
+          A full count with one ewe missing looks like a careless error. But she says “I believe you,” and hoping “for worse” means that she wishes he had miscounted.
+      - text: 'It suggests that she was mistaken about the one irregularity that she claimed to have detected in the flock.'
         mistake: |-
-          She does accept the number, but she doesn’t back down about the ewe. Reaching for her stick shows that she is setting off to find it.
-      - text: 'It is correct, but only because an animal from another flock has made up for the one that is absent.'
+          Her pride is hurt, but she was right about the ewe, which can be heard on the far slope. Her mistake must concern some other animal.
+      - text: 'It implies that her own assessment of the flock, though accurate as far as it went, left something out.'
         correct: true
-      - text: 'It is beside the point, because a neighbor has deliberately taken the ewe and is pleased to have done so.'
+      - text: 'It demonstrates that a beginner’s method can establish just what she had learned through years of experience.'
         mistake: |-
-          “Pleased with himself” could suggest a thief, but she compares the neighbor to Pemba. He may be equally fooled by a correct total if two sheep traded flocks.
+          She might resent being equaled, but the two methods gave different news. Her glance found a sheep missing, while his count came out as though none were.
     rationale: |-
-      The aunt is sure that one ewe is gone, yet she doesn’t dispute eighty-four. Both can be true only if a stray has joined the flock. That is why someone else is “one short” or, if the ewe wandered into his flock in exchange, just as satisfied with his total as Pemba is.
-      When a character speaks indirectly, work out what must be true for the remark to make sense.
+      The ewe is certainly outside, yet “the rest” come to the full eighty-four, and the aunt accepts that count. So a sheep that isn’t hers must be in the pen. She boasts that she notices anything amiss, but she caught only the absence and missed the stranger, which is why she goes to stare at the flock.
+      When two facts in a story seem to conflict, find what makes both true.
 
   - id: cid-045
     difficulty: medium

@@ -6,46 +6,46 @@ questions:
     passage: |-
       In 1852, Francis Guthrie wondered whether four colors are enough to fill in any flat map so that no two regions sharing a border have the same color. A child can understand the question, but for more than a century, every attempt to settle it failed. Finally, in 1976, Kenneth Appel and Wolfgang Haken proved that four colors are enough. They succeeded by programming a computer to check far more arrangements of regions than they could have checked by hand.
     stem: |-
-      Which choice best states the main idea of the text?
+      According to the text, how did Appel and Haken settle Guthrie’s question?
     choices:
-      - text: 'A computer revealed that some flat maps require more colors than mathematicians had expected.'
+      - text: 'They found a flat map that requires a fifth color.'
         mistake: |-
-          A computer was involved, but it helped show that four colors are enough. It didn’t turn up any map that needs more.
-      - text: 'Guthrie developed a method of coloring maps that remained in use for more than a century.'
+          Such a map would have settled the question, but with the opposite answer. Appel and Haken proved that four colors are enough.
+      - text: 'They used a method of coloring that Guthrie had developed.'
         mistake: |-
-          Guthrie asked a question; the text credits him with no method. The century is how long his question went without an answer.
-      - text: 'Appel and Haken found that arrangements of regions are usually best checked by hand.'
+          Guthrie asked the question, but the text credits him with no method for answering it. The successful approach came more than a century later.
+      - text: 'They checked each arrangement of regions by hand.'
         mistake: |-
           The words “by hand” appear in the last sentence, but they name what the two couldn’t do. There were too many arrangements for that.
-      - text: 'A simple question about maps went unanswered until a computer was used to help resolve it.'
+      - text: 'They had a machine examine a large number of cases.'
         correct: true
     rationale: |-
-      The text tells a story in three steps: Guthrie asks an easy-sounding question, nobody can settle it for over a century, and two mathematicians finally do so with a computer.
-      When a passage moves from a problem to its solution, look for a main idea that includes both the problem and the way it was solved.
+      The question asks how, and the last sentence answers with “They succeeded by.” Appel and Haken programmed a computer to check more arrangements of regions than they could have managed themselves. In other words, a machine examined many cases for them.
+      A wrong choice may copy the text’s exact words while the right one rephrases them, so compare meanings.
 
   - id: cid-052
     difficulty: hard
     topic: 'fiction: lost-and-found attendant'
     passage: |-
-      The following text is from a short story. Mrs. Oakes runs the lost-and-found office of a railway station.
-      The regulations required that a claimant describe the article, and Mrs. Oakes, who had no quarrel with regulations, always heard the description through. But anyone might furnish the make and color of a bag who had sat across from it for an hour, coveting it; whereas she had known true owners, who had long ago left off looking at what they carried, to swear that a green thing was brown. She waited for what came after. Sooner or later the right person would lower his voice and mention that the clasp stuck, that he had been meaning to see to it; and at that she went for her keys.
+      The following text is from a short story. Mrs. Oakes runs a lost-and-found office.
+      Anyone might furnish the make and color of a bag who had sat across from it for an hour, coveting it; whereas she had known owners to swear that a green thing was brown. Not that she held it in a man’s favor to be wrong, the world being full of people who had never seen the bag at all. She merely set it on the counter and asked him to open it. Every old clasp has its perversity. Let him discover the trick, and master it handsomely, and she was sorry, but there would be forms. It was the one who dealt it a sideways thump, never pausing in his remarks about the trains, and who would have told you afterward that it opened like any other, that took it home.
     stem: |-
-      Based on the text, what most inclines Mrs. Oakes to believe that a claimant owns an article?
+      Based on the text, Mrs. Oakes is most inclined to believe a claimant who displays which quality?
     choices:
-      - text: 'The claimant shows a kind of knowledge that comes from having handled the article.'
+      - text: 'A familiarity with the article that the claimant would not be able to put into words'
         correct: true
-      - text: 'The claimant misremembers a feature of the article that a stranger would get right.'
+      - text: 'An ignorance of the article’s appearance that a covetous stranger would not share'
         mistake: |-
-          She knows that owners can get a color wrong, so an error doesn’t disqualify anyone. But it doesn’t convince her either: she waits “for what came after.”
-      - text: 'The claimant recalls details that reflect long and attentive study of the article.'
+          Owners can be wrong about color, but so can people who never saw the bag. She therefore doesn’t hold it “in a man’s favor to be wrong.”
+      - text: 'An awareness of a defect in the article that could not be detected by sight'
         mistake: |-
-          The clasp is a small detail, but attentive looking belongs to the stranger who covets the bag. Owners have “left off looking” at their things.
-      - text: 'The claimant seems embarrassed to have been so careless as to leave the article behind.'
+          The owner does get past the faulty clasp, but he isn’t aware of doing anything special. He would tell you that it “opened like any other.”
+      - text: 'An indifference to the article that someone scheming to obtain it would not feel'
         mistake: |-
-          The lowered voice does suggest embarrassment, but it concerns a repair that the owner has put off. Nobody expresses shame about losing the bag.
+          The thump and the chatter can look like not caring. But the thump is what works the clasp, and her test is how a claimant opens the bag, not how much he values it.
     rationale: |-
-      Mrs. Oakes distrusts descriptions of appearance: an envious stranger can give one, and an owner may get it wrong. She fetches her keys when someone mentions that the clasp sticks.
-      Ask what separates that detail from make and color. You can’t learn it by looking; you learn it by opening the bag. When a story gives only an example, work out the principle behind it.
+      Mrs. Oakes sets aside descriptions, right or wrong, and watches the claimant open the bag. Someone who has to discover the clasp’s trick is a stranger to it. The owner thumps it in just the right way while talking of something else, and would deny that there is any trick. His hands know what he couldn’t tell you.
+      Make sure that your answer fits every detail of a story’s deciding example.
 
   - id: cid-053
     difficulty: easy
@@ -260,24 +260,24 @@ questions:
     topic: 'fiction: borrowed bicycle returned late'
     passage: |-
       The following text is from a short story. Idris borrowed his neighbor’s bicycle in April, promising to return it the next day.
-      By May it was plain that he could not simply bring it back; a delay of that length required something to show for itself. So he oiled the chain. But the oiling took him into June, and a chain seemed a thin account to give of two months, so he sent away for new tires, and while these were coming the debt ran on. Mr. Nasser, meanwhile, waved from the bus stop every morning with a cheerfulness that Idris found it necessary to take another street to avoid. By September there was not a finer bicycle in the district, and it had never been further from going home.
+      By May it was plain that he could not simply bring it back; a delay of that length required something to show for itself. So he oiled the chain and, the oiling having taken him into June, sent away for tires. He would have given much to be asked for it, and more to be asked rudely; one may hand a thing over with some stiffness then, and call the account square. But Mr. Nasser only waved from the bus stop, in all weathers, with a goodwill in which Idris, search as he might, could find no trace of design. The bicycle he could have managed. It was the mornings that mounted up. By September he had begun to think his neighbor rather a hard man.
     stem: |-
-      Which choice best states the main idea of the text?
+      Based on the text, why does Idris come to think of Mr. Nasser as “rather a hard man”?
     choices:
-      - text: 'Idris has invested so much effort in the bicycle that he has come to feel entitled to keep it from its owner.'
+      - text: 'Mr. Nasser has found in a show of patience a more effective way of shaming Idris than any demand would be.'
         mistake: |-
-          The last line might suggest possessiveness, but Idris feels that he owes more and more (“the debt ran on”). He never feels that he has earned the bicycle.
-      - text: 'Idris keeps finding repairs to make so that he will have an excuse to go on enjoying the use of the bicycle.'
+          Idris is shamed, but the patience is no show or tactic. He searches the goodwill for “design,” meaning a hidden purpose, and finds none.
+      - text: 'Mr. Nasser has declined to indicate how much Idris must do to the bicycle before the delay will be forgiven.'
         mistake: |-
-          The repairs do postpone the return, but that isn’t their aim. He means them as an apology, and we never see him enjoy or even ride the bicycle.
-      - text: 'Idris’s attempts to make up for a failing prolong it and thereby add to the very thing that he feels he must make up for.'
+          The repairs are Idris’s own idea of what he owes, and the bicycle “he could have managed.” What he longs for is a rude request, not a list of terms.
+      - text: 'Mr. Nasser has added to what Idris owes him while committing no offense that could be counted against it.'
         correct: true
-      - text: 'Idris’s efforts to compensate his neighbor grow more elaborate as the neighbor’s expectations continue to rise.'
+      - text: 'Mr. Nasser has made so little of the loss that the trouble Idris has taken to make up for it seems wasted.'
         mistake: |-
-          The efforts do grow, but the rising demands come from Idris’s own conscience. Mr. Nasser asks for nothing and just waves cheerfully.
+          Unappreciated effort could breed resentment, but Idris fears that he has done too little, not too much. Each morning at the bus stop makes the debt feel larger.
     rationale: |-
-      Idris thinks that his lateness needs “something to show for itself,” so he improves the bicycle. Each improvement takes time, which makes him later, which calls for a bigger improvement: “the debt ran on.”
-      The closing irony sums up this loop, since the better the bicycle gets, the further it is from being returned. When an action repeats in a story, ask what keeps driving it.
+      Idris thinks in terms of an account. A rude demand would be a wrong on the neighbor’s side, letting him call things “square.” Instead, Mr. Nasser waits for the bus with real goodwill, and each such morning is one more kindness to repay. His very blamelessness is what Idris finds “hard.”
+      When a character’s judgment seems backward, reconstruct the private logic that leads to it.
 
   - id: cid-063
     difficulty: medium
@@ -329,24 +329,24 @@ questions:
     difficulty: hard
     topic: emoji interpretation
     passage: |-
-      Asked to interpret an emoji in isolation, people disagree widely, a result often cited as evidence that the symbols are an unreliable means of communication. Linguist Haruka Hasegawa does not dispute the disagreement but questions what it measures. Ordinary words, she notes, would fare little better under such a test: “fine,” unaccompanied, may convey approval, resignation, or pique. Nor is she moved by reports that disagreement persists when emoji are shown within actual messages, since the participants in those studies are strangers to the senders. The relevant context, in her view, is less the surrounding sentence than the history of exchanges through which particular correspondents settle what a symbol will mean between them.
+      Strangers asked to interpret an emoji often disagree, and it has been proposed that the symbols be ranked for reliability by the consensus each commands, the most transparent at the top. Linguist Haruka Hasegawa disputes neither the tallies nor the importance of reliability, understood as the likelihood that a recipient takes a symbol as its sender meant it. But most emoji pass between habitual correspondents, she observes, and correspondents negotiate a meaning only on noticing that one is wanting. A patently obscure symbol provokes a query and thereafter serves the pair unerringly; one whose sense strikes each party as self-evident provokes none, even in the occasional pair to whom different senses are self-evident. First encounters, in short, determine where repairs get made.
     stem: |-
       Which choice best states the main idea of the text?
     choices:
-      - text: 'Hasegawa holds that studies have exaggerated how much their participants disagree about emoji, which are no more ambiguous than ordinary words.'
+      - text: 'Hasegawa holds that the rankings would overstate consensus, since people who differ about a seemingly clear emoji seldom have occasion to say so.'
         mistake: |-
-          She does compare emoji with words, but she “does not dispute the disagreement.” Her objection is to the conclusion drawn from it, not to its reported size.
-      - text: 'Hasegawa holds that emoji have been judged unreliable because studies have separated them from the sentences that would make their meanings clear.'
+          Such differences do go unspoken between correspondents. The rankings come from asking strangers directly, though, and Hasegawa doesn’t dispute those tallies of agreement.
+      - text: 'Hasegawa holds that the rankings would matter little in practice, since continued use tends to clear up misreadings wherever an emoji is ranked.'
         mistake: |-
-          This fits her remark about “fine,” but some studies did supply the sentences, and disagreement persisted. The context she cares about is the correspondents’ shared history.
-      - text: 'Hasegawa holds that conflicting readings of emoji in studies reveal little about how well the symbols work among people who regularly write to each other.'
+          Continued use clears up only the misreadings that people notice. Those involving a seemingly obvious symbol prompt no question, so the repairs are uneven.
+      - text: 'Hasegawa holds that the quality that would earn an emoji a high ranking may leave it less dependable in practice than one that lacks that quality.'
         correct: true
-      - text: 'Hasegawa holds that emoji differ from ordinary words in that their meanings must be settled privately by the particular people who exchange them.'
+      - text: 'Hasegawa holds that a highly ranked emoji may lose its reliability in practice, since habitual correspondents tend to negotiate meanings of their own for it.'
         mistake: |-
-          Privately settled meaning is her idea, but she never uses it to set emoji apart. Her only comparison with words stresses how alike the two are.
+          She does doubt highly ranked symbols, but because their meanings are never negotiated. Negotiation happens with obscure symbols, and it makes them more reliable.
     rationale: |-
-      Hasegawa accepts that study participants disagree but denies that this shows emoji to be unreliable. Both kinds of study, with and without the surrounding message, leave out what she thinks matters: a shared “history of exchanges.”
-      So the results don’t tell us how emoji work between regular correspondents. In a passage about a critic, separate the finding that she accepts from the inference that she rejects.
+      High rankings go to symbols that seem transparent. But an obscure emoji gets asked about and then works “unerringly,” while a seemingly obvious one is never discussed, so some pairs keep misreading it. Among regular correspondents, then, seeming clear can make a symbol the less reliable of the two.
+      If a passage describes two cases side by side, follow each to its outcome and compare the outcomes yourself.
 
   - id: cid-066
     difficulty: easy
@@ -399,24 +399,24 @@ questions:
     topic: 'fiction: interpreting for a grandfather'
     passage: |-
       The following text is from a short story. The narrator has long served as her grandfather’s interpreter.
-      For years I had been improving him. His remarks to clerks and landlords went into me as gravel and came out as “My grandfather wonders whether,” and I believed that he owed his good name in the neighborhood to a discretion of mine that he would never suspect. Then one day at the pharmacy, tired, I passed along exactly what he had said. He turned to me, shocked. “That is no way to speak to the man,” he said in our language. “Why do you think I bring you?” It came to me on the walk home that he had never once, in all those years, asked me what the pharmacist had answered.
+      For years I had been improving people. His remarks to clerks went into me as gravel and came out as “My grandfather wonders whether”; what the clerks said about old men who would not learn the language reached him as regret for the delay. He received these regrets with a contented little nod, and I pitied him, and was proud. Then one day at the pharmacy, tired, I passed along a remark of his exactly as he had made it. “That is not how you usually put it,” he murmured in our own tongue. I was halfway home, and had nearly finished being indignant, before I thought of the clerks, and of all those nods, and what they must have cost; and I could not look at him.
     stem: |-
-      Based on the text, what does the narrator come to realize about her grandfather?
+      Based on the text, what does the narrator finally come to understand about her grandfather’s nods?
     choices:
-      - text: 'He has been unaware of how harsh his remarks sound and is dismayed to hear one repeated.'
+      - text: 'They concealed his resentment at having his remarks to the clerks softened without his consent.'
         mistake: |-
-          His shock makes this tempting, but it is aimed at her failure to do her job. “Why do you think I bring you?” shows that he knew his words needed softening.
-      - text: 'He has been able to follow the conversations all along and has counted on her to supply the tact.'
+          He did know about the softening, but he speaks up only when she fails to do it. The nods followed the clerks’ remarks, not his own.
+      - text: 'They sustained, for her sake, a fiction that she had believed she was maintaining for his.'
         correct: true
-      - text: 'He has cared so little about other people’s replies that he has never troubled to have them translated.'
+      - text: 'They expressed a trust in her reports that she had abused by keeping the clerks’ opinions from him.'
         mistake: |-
-          He never asked for the replies, but indifference can’t explain how he knew what she had just told the pharmacist. He didn’t ask because he understood.
-      - text: 'He has lately begun to suspect her of altering his remarks and has been waiting to catch her at it.'
+          Her shame could suggest guilt over lying. But a man who can tell how she usually translates him understands the clerks too, so she had kept nothing from him.
+      - text: 'They signaled to the clerks, at her expense, that he had no need of the help she took such pride in giving.'
         mistake: |-
-          He does know about her changes, but he scolds her the one time she makes none. He relies on the alterations instead of hoping to expose them.
+          He didn’t need her translations, but he hid that fact. A contented nod after an insult would tell the clerks that he hadn’t understood it.
     rationale: |-
-      Two clues work together. The grandfather objects the moment she translates him exactly, and he has never needed a reply explained, so he must understand the other language. And “Why do you think I bring you?” shows that he wants her there to make him polite.
-      If a story leaves a realization unstated, choose the one that explains every clue.
+      His comment at the pharmacy reveals that he understands the other language. It follows that he also understood every insult that she disguised as an apology. He nodded contentedly anyway, at some “cost” to himself, letting her go on believing that she was protecting him. He had been protecting her.
+      After a story’s revelation, go back and reread the earlier details in its light.
 
   - id: cid-069
     difficulty: easy
@@ -445,24 +445,24 @@ questions:
     difficulty: hard
     topic: spider silk strength
     passage: |-
-      The commonplace that spider silk is “stronger than steel” trades on an ambiguity. Strength, to an engineer, is the stress a material can bear before breaking, and by that measure dragline silk merely rivals some steels and falls short of synthetic fibers such as Kevlar. Where silk surpasses both is in toughness, the total energy absorbed before breaking, which it owes to combining respectable strength with a capacity to stretch considerably. The distinction is not pedantic. The very yielding that lets a web arrest a hurtling insect would be ruinous in a bridge cable, and proposals for using silk that take the slogan at face value tend to assign it precisely the tasks for which it is least fitted.
+      Spider dragline silk is often called stronger than steel, but its real distinction is toughness, the energy that a given mass of material can absorb before breaking. Toughness alone would not make a web useful: a perfectly elastic thread, however tough, would hand an insect’s energy back and fling it clear. Silk instead degrades much of that energy into heat, which a thread a few microns wide sheds almost as it is produced. Enthusiasts who envision massive silk cables for arresting aircraft correctly note that the capacity to absorb energy grows in step with a cable’s volume. They seldom add that surface area, through which alone a cable communicates with the air, does not, or that a protein fiber’s properties hold only within a limited range of temperatures.
     stem: |-
       Which choice best states the main idea of the text?
     choices:
-      - text: 'A popular claim about spider silk credits it with a superiority that it lacks, since its tendency to stretch limits the energy it can absorb.'
+      - text: 'The property that sets silk apart from steel keeps insects from rebounding out of webs but could cause a much thicker cable to overheat.'
         mistake: |-
-          The author does fault the claim, but stretching is what lets silk absorb so much energy. In that respect, silk really is superior.
-      - text: 'Spider silk outperforms steel in a way that the usual comparison overlooks, making it suitable for many of the tasks that steel now performs.'
+          This merges two properties. Toughness sets silk apart, but a tough thread could still fling an insect clear. Turning energy into heat is the separate trait that prevents rebounds.
+      - text: 'The thinness that enables silk to turn an impact into heat would be lost in a large cable, which might therefore repel what it was meant to arrest.'
         mistake: |-
-          The first half is right, but the author draws the opposite lesson. The stretch that makes silk tough would be “ruinous” in a job such as holding up a bridge.
-      - text: 'Disagreement among engineers over how strength should be defined has led some of them to propose uses for which spider silk is poorly suited.'
+          Thinness lets a thread get rid of heat; it isn’t what produces the heat. A thick cable would still convert energy and would then have trouble cooling.
+      - text: 'Silk is well suited to stopping insects, but its capacity to absorb energy would not increase enough with size for it to stop far heavier objects.'
         mistake: |-
-          Poorly suited uses are mentioned, but engineers aren’t divided. They have one definition of strength; the ambiguity is in the popular slogan.
-      - text: 'A familiar description of spider silk obscures what is exceptional about the material and so can mislead people about what it is good for.'
+          The author doubts the cables but says that enthusiasts are correct about capacity, which grows in step with volume. What fails to keep up is surface area.
+      - text: 'A trait that makes silk’s chief merit serviceable in a web has a by-product that is harmless there but might not be at a much larger scale.'
         correct: true
     rationale: |-
-      The author first corrects a slogan: silk’s real distinction is toughness, not strength. “The distinction is not pedantic” then signals why the correction matters. People who believe the slogan propose silk for jobs in which its stretchiness would be a defect.
-      The main idea joins the correction to its consequence. Test both halves of a long choice, since one accurate half can carry a false one.
+      Keep two traits apart. Toughness is silk’s chief merit. A second trait, turning energy into heat, makes that toughness useful by preventing rebounds. A thin thread sheds the heat at once, but a thick cable has too little surface for its volume, so it could warm enough to harm the fiber.
+      Test an abstract choice by filling in each term, and check that a concrete one hasn’t swapped two ideas.
 
   - id: cid-071
     difficulty: medium

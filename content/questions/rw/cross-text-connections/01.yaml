@@ -317,26 +317,26 @@ questions:
     topic: Hull House
     passage: |-
       **Text 1**
-      Hull House, the Chicago settlement founded in 1889, initially offered its immigrant neighbors art exhibitions and literary readings. Before long it was providing childcare and campaigning for garbage collection. Historian Leila Mansour reads this evolution as evidence that the neighbors were effectively the institution’s coauthors: its educated residents, arriving with one idea of what was needed, allowed themselves to be taught another.
+      Hull House, the Chicago settlement founded in 1889, continually adjusted its programs to its immigrant neighbors’ response: offerings that drew crowds grew, while those that did not were dropped. Historian Leila Mansour therefore treats the mature program as a ranking, compiled in effect by the neighbors themselves, of what mattered to them. What flourished there they valued most; what languished they can have valued little.
       **Text 2**
-      No one who traces Hull House’s programs can doubt that the neighborhood left its mark. Offerings that drew crowds grew; those met with indifference, like a public kitchen serving plain New England fare, faltered. But diners who shun a dish have not thereby written the menu. It was the residents who decided which wants counted as needs, which remedies to attempt, and what a poor turnout meant—and the neighbors rarely sat in the meetings where they did so.
+      Chicago’s immigrants did not wait for reformers. Whatever a community could not imagine doing without—worship, decent burial, schooling in the mother tongue—it organized at once, at real sacrifice, and was thereafter loath to accept from other hands. Settlement houses were welcome to supply the remainder, and people made discerning, often enthusiastic use of them. To their credit, the settlements noticed which rooms filled and planned accordingly.
     stem: |-
       Based on the texts, how would the author of Text 2 most likely respond to Mansour’s interpretation in Text 1?
     choices:
-      - text: 'By granting that the residents sought their neighbors’ guidance but denying that the programs changed much as a result'
+      - text: 'By granting that the program reflected the neighbors’ choices but contending that they had little real desire for the offerings that flourished'
         mistake: |-
-          This swaps the concession and the objection. Text 2 is sure the programs changed in response to neighbors; what it doubts is that neighbors joined the deliberations.
-      - text: 'By granting that the neighbors affected which programs lasted but denying that this amounted to a share in devising them'
+          Text 2 places those offerings below the essentials, but that doesn’t make them unwanted. People used the settlements in a “discerning, often enthusiastic” way.
+      - text: 'By granting that the program reflected the neighbors’ choices but contending that an offering could have failed for the opposite of the reason she supposes'
         correct: true
-      - text: 'By granting that the programs became more practical but contending that the residents usually misread what the neighbors wanted'
+      - text: 'By granting that the offerings that flourished were what the neighbors valued most but contending that some of those that languished mattered as well'
         mistake: |-
-          Text 2 says the residents got to decide what a poor turnout meant, not that they usually decided wrongly. The issue is authority, not accuracy.
-      - text: 'By granting that the neighbors helped design popular programs but contending that the residents alone designed the failures'
+          The second half fits, but the first concedes too much. In Text 2, communities supplied what they valued most for themselves, leaving settlements only “the remainder.”
+      - text: 'By granting that turnout was a sound measure of the neighbors’ priorities but contending that their own institutions responded to it more readily'
         mistake: |-
-          The kitchen is one failure, but Text 2 doesn’t divide responsibility by outcome. It has the residents choosing which remedies to attempt, successful ones included.
+          This misplaces the objection. Text 2 praises the settlements for responding to turnout; what its account undermines is the use of that turnout to rank people’s priorities.
     rationale: |-
-      Mansour calls the neighbors “coauthors.” Text 2 agrees that they left a mark, since their attendance made programs grow or falter. Then comes a comparison: rejecting a dish isn’t writing the menu. The neighbors could react to offerings, but the residents decided what to offer.
-      Translate a figure of speech into a literal claim, then locate exactly where the agreement stops.
+      Both texts say that settlements followed attendance. Mansour adds that an empty room means people cared little. But Text 2 says that communities provided their essentials themselves and were “loath,” or unwilling, to take them from outsiders. An offering might thus fail because it concerned something that mattered too much.
+      When the second text never mentions the first, work out what its account predicts about the first author’s evidence.
 
   - id: ctc-014
     difficulty: easy
@@ -577,26 +577,26 @@ questions:
     topic: silent film benshi
     passage: |-
       **Text 1**
-      In Japan, silent films were accompanied by *benshi*, live narrators who voiced the characters and explained the action. Their popularity came at a cost to the medium. While directors elsewhere were learning to convey a story through editing and close-ups, many in Japan were content with long, static shots, confident that whatever the images left obscure would be cleared up in the theater.
+      In Japan, silent films were accompanied by *benshi*, live narrators. Early Japanese directors, unreflectively reproducing the view from a theater seat, favored static shots that left stories obscure, and the benshi prospered by supplying the deficiency. The era’s abundant imports, however lucidly edited, needed them no less, their customs being unfamiliar and their intertitles foreign. Audiences paid for explanation, and only because they could not do without it.
       **Text 2**
-      To call early Japanese films underdeveloped is to review half a duet. Their unhurried shots were designed to leave room for the benshi, much as a songwriter leaves room for the singer, and audiences chose among theaters according to who was narrating. Seen today in silence, such a film can certainly be baffling. But the work of art was never the strip of celluloid; it was the evening’s performance, and that lacked nothing.
+      A public raised on chanted puppet drama came to the cinema already wanting a storyteller. Patrons would return to a picture they knew by heart just to hear a rival benshi’s rendition. Japanese directors, perfectly aware of brisker methods, held their shots as a songwriter leaves room for the singer. If their films are baffling when screened in silence today, that is because the gaps were made to measure.
     stem: |-
-      Based on the texts, both authors would most likely agree with which statement about early Japanese cinema?
+      Based on the texts, both authors would most likely agree with which statement?
     choices:
-      - text: 'The benshi rose to prominence because audiences had difficulty following the films that directors were making.'
+      - text: 'The visual style of early Japanese films was shaped by directors’ expectation that benshi would accompany them.'
         mistake: |-
-          Both authors admit the films can be unclear alone, but both have directors responding to the benshi. Neither says that unclear films made the narrators popular.
-      - text: 'Directors’ reliance on the benshi delayed the development of film as an art form in Japan.'
+          This is the view of Text 2 alone. In Text 1, directors copied the stage “unreflectively,” and the benshi prospered afterward by making up for the results.
+      - text: 'The benshi’s appeal extended to films that Japanese audiences were capable of following without assistance.'
         mistake: |-
-          This is the verdict of Text 1. Text 2 rejects the label “underdeveloped” and maintains that film and narration together formed a complete art.
-      - text: 'The way that films were made was influenced by expectations about the conditions in which they would be shown.'
+          The lucidly edited imports make this look shared, but Text 1 says that audiences couldn’t follow those either. Only Text 2 has people enjoying narration that they didn’t need.
+      - text: 'Demand for benshi would have persisted even if Japanese directors had made their films self-explanatory.'
         correct: true
-      - text: 'The films’ visual style left their original audiences less certain of the story than audiences elsewhere were.'
+      - text: 'The difficulty of following early Japanese films unaided was a principal source of the benshi’s popularity.'
         mistake: |-
-          The baffled viewers in Text 2 are modern ones watching in silence. Both texts indicate that original audiences had a narrator to make things clear.
+          Both authors admit the difficulty, but only Text 1 makes it a cause. In Text 2, audiences wanted storytellers first, and directors left gaps to suit them.
     rationale: |-
-      The authors judge the films differently but describe the same cause. In Text 1, directors used static shots because they were confident a narrator would explain things. In Text 2, the shots were “designed to leave room” for that narrator. For both, the expected presentation shaped the filmmaking.
-      Strip away praise and blame, compare the facts that remain, and keep cause and effect in order.
+      The authors disagree about whether obscure films created the benshi’s audience or the reverse. Now imagine that Japanese films had been clear. For Text 1, the many imported films would still have needed explaining. For Text 2, people would still have wanted a storyteller, even for a story they knew. Either way, demand survives.
+      Two authors can be committed to the same conclusion for entirely different reasons.
 
   - id: ctc-024
     difficulty: medium
