@@ -142,24 +142,24 @@ questions:
     difficulty: hard
     topic: insects in amber
     passage: |-
-      Ground-dwelling beetles abound in one amber deposit yet are absent from a younger deposit nearby. A drying climate may have thinned the leaf litter on which the beetles depended, eventually eliminating them from the region. ______ the later trees may have exuded their resin mainly from high branches, beyond the reach of a population as large as ever.
+      Ground-dwelling beetles are missing from the younger of two neighboring amber deposits, and it is natural to infer that a drought recorded in the surrounding rock had killed them off. ______ a drought could well have purged the amber of such beetles: trees too parched for their resin to reach the ground would have sampled nothing from the forest floor, however thickly populated it remained.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Alternatively,'
+      - text: 'Then again,'
         correct: true
-      - text: 'Furthermore,'
+      - text: 'After all,'
         mistake: |-
-          This treats the high resin as a second factor acting alongside the first. The beetles can’t have been both eliminated and as numerous as ever.
+          Both sentences blame the drought, so this sounds like support. But a forest floor that stayed “thickly populated” is no reason to believe that the beetles died.
+      - text: 'In other words,'
+        mistake: |-
+          Purging the amber of beetles sounds like killing them off. The words after the colon show the difference: the beetles may have been alive and simply never trapped.
       - text: 'As a result,'
         mistake: |-
-          A drier climate might well affect trees, but the beetles’ elimination couldn’t lead to a situation in which their population was still large.
-      - text: 'More precisely,'
-        mistake: |-
-          The sentence does add fine detail, but it isn’t refining the climate explanation. It abandons that explanation’s main idea, that the beetles disappeared.
+          This makes the second sentence follow from the beetles’ dying off. It describes instead how the amber could lack beetles even if none had died.
     rationale: |-
-      Both sentences try to explain why the younger amber has no beetles. In the first, the beetles were gone. In the second, their population was “as large as ever” but never touched the resin. These can’t both be true, so the second is an alternative.
-      When two sentences each say “may have,” check whether the possibilities could coexist or whether they compete.
+      The first sentence infers that drought killed the beetles. The second also blames drought, but for something else: keeping resin off the ground, so that living beetles left no trace. That rival explanation weakens the inference, and “then again” introduces such a second thought.
+      Two explanations can name the same cause and still compete. Check what each says actually happened.
 
   - id: trn-008
     difficulty: easy
@@ -211,24 +211,24 @@ questions:
     difficulty: hard
     topic: woodpecker tongue anatomy
     passage: |-
-      The slender bones supporting a woodpecker’s tongue curl around the skull, letting the tongue extend far beyond the bill. Sticky saliva coats its surface. Its tip, though small, bears backward-pointing barbs in many species. ______ the organ is a probe, a glue trap, and a harpoon, well suited to extracting larvae from their tunnels.
+      The bones supporting a woodpecker’s tongue loop around its skull, and engineers have credited them with cushioning the brain. Whether struts so slender could absorb much of a blow is doubtful. ______ a bird that lives by impact has nothing to gain from softening it, since whatever energy its head absorbed would have to be made good by striking harder.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'In addition,'
+      - text: 'More precisely,'
         mistake: |-
-          After three features, a fourth seems natural. But the probe, glue trap, and harpoon aren’t new features; they rename the three already described.
-      - text: 'Even so,'
+          Both sentences are skeptical, but the second doesn’t sharpen the doubt about slender bones. It asks whether cushioning would be useful, not whether it is possible.
+      - text: 'For this reason,'
         mistake: |-
-          “Though small” hints at a drawback, but that sentence’s main point is the barbs. The tongue is effective because of them, not despite them.
-      - text: 'All told,'
+          The bird’s having nothing to gain doesn’t follow from the bones’ slenderness. The sentence gives its own reason, which would hold even for thick bones.
+      - text: 'In any case,'
         correct: true
-      - text: 'By the same token,'
+      - text: 'To be fair,'
         mistake: |-
-          This introduces a separate point that follows similar reasoning. The last sentence offers no parallel case; it gathers up the preceding details about one organ.
+          This would introduce a point in the engineers’ favor. Showing that a cushion would only make the bird strike harder is a further blow to their idea.
     rationale: |-
-      Match the final sentence’s images to the earlier details. The long reach makes the tongue a probe, the saliva makes it a glue trap, and the barbs make it a harpoon. The sentence collects all three, and “all told” means “taking everything together.”
-      New wording isn’t always new information. Check whether it maps onto points already made.
+      The second sentence doubts that the bones could cushion a blow. The third says that cushioning would be pointless even if they could. “In any case” sets an unsettled question aside for a point that holds however the question is answered.
+      When two sentences attack the same idea, ask whether the second depends on the first or makes it unnecessary.
 
   - id: trn-011
     difficulty: medium
@@ -349,24 +349,24 @@ questions:
     difficulty: hard
     topic: scaly-foot snail armor
     passage: |-
-      Far from being built to emerge from a collision unmarked, a bicycle helmet is meant to fracture, its ruined foam absorbing energy that would otherwise reach the skull. ______ the iron sulfide coating on the shell of the deep-sea scaly-foot snail, hard as it is, develops tiny cracks under pressure, dissipating force before it can split the layers beneath.
+      Formidable as the iron sulfide coating of the deep-sea scaly-foot snail may prove to a predator, the label “armor” presumes more about its origin than is known. An animal that houses sulfur-processing bacteria, ______ must somehow rid itself of their by-products, and sulfur expelled into iron-rich water could harden into just such a sheath even if nothing ever attacked.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'By contrast,'
+      - text: 'nevertheless,'
         mistake: |-
-          Soft foam and a hard mineral seem like opposites, but the passage is about how they behave. Each protects what lies beneath by cracking.
-      - text: 'For example,'
+          A hard sheath may seem to bring back the idea of armor. But a sheath that forms without any attacker agrees with the writer’s doubt about that label.
+      - text: 'consequently,'
         mistake: |-
-          The first sentence is about bicycle helmets in particular, not protective coverings in general. A snail’s shell can’t be an example of a helmet.
-      - text: 'That said,'
+          This runs the logic backward. The snail’s need to expel waste doesn’t result from our uncertainty about the coating; it is the grounds for that uncertainty.
+      - text: 'likewise,'
         mistake: |-
-          This would introduce a limit on the point about helmets. “Hard as it is” sounds like a qualification, but it applies only to the snail’s coating.
-      - text: 'In much the same way,'
+          “An animal” sounds like a second creature being compared with the snail. It is the snail itself, described in general terms, so there is no parallel case.
+      - text: 'after all,'
         correct: true
     rationale: |-
-      Strip away “far from” and “hard as it is,” which create contrasts inside each sentence. What remains is that a helmet breaks to absorb energy and the snail’s coating cracks to dissipate force. The two work on one principle, so the link is similarity.
-      Contrast words within a sentence don’t tell you how it relates to its neighbor. Compare the main clauses.
+      The first sentence claims that calling the coating “armor” assumes, without proof, that it arose for defense. The second shows why that assumption is unsafe: the coating could be a side effect of waste disposal. “After all” introduces a reason for a claim just made.
+      When two sentences are linked by reasoning, check the direction. Here the conclusion comes first and its support follows.
 
   - id: trn-017
     difficulty: easy
@@ -395,24 +395,24 @@ questions:
     difficulty: hard
     topic: Oyo cavalry
     passage: |-
-      The cavalry that made West Africa’s Oyo Empire formidable was enormously expensive. Because disease spread by tsetse flies hindered local breeding, replacement horses continually had to be purchased from lands to the north. ______ every mount, whatever its origin and however sound its health, required attendants to cut and carry its fodder each day.
+      Because tsetse-borne disease hindered breeding, West Africa’s Oyo Empire had to replenish its cavalry continually, at punishing cost, from northern markets. A weapon confers supremacy only while rivals lack it, and Oyo’s southern neighbors, with more flies and remoter suppliers, could keep scarcely any horses. The scourge that drained the empire’s treasury, ______ was also a guarantor of its power.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Consequently,'
+      - text: 'by contrast,'
         mistake: |-
-          It’s easy to assume that imported or sickly horses needed extra care. “Whatever its origin and however sound its health” rules out both as the cause.
-      - text: 'What is more,'
+          The subject shifts from the neighbors back to Oyo, but the “scourge” is the same disease that left those neighbors without horses. The sentence builds on that fact.
+      - text: 'then,'
         correct: true
-      - text: 'Even so,'
+      - text: 'granted,'
         mistake: |-
-          The words “whatever” and “however” sound contrary, but needing attendants isn’t unexpected given the cost of buying horses. Both facts point toward great expense.
-      - text: 'To illustrate,'
+          A drained treasury sounds like a drawback being conceded. The sentence’s main claim, that the disease protected Oyo’s power, is the point the writer has been building toward.
+      - text: 'moreover,'
         mistake: |-
-          Fodder does illustrate the opening claim about expense. But the sentence follows one about purchasing horses, and daily feeding isn’t an instance of that.
+          The word “also” suggests an added point, but no new fact arrives. The disease guaranteed Oyo’s power precisely by denying horses to rivals, as was just explained.
     rationale: |-
-      The opening claim is that the cavalry was expensive. One cost was buying horses; another was feeding them. The phrase “whatever its origin and however sound its health” tells you that the second cost didn’t depend on the first. “What is more” adds an independent point.
-      Before choosing a cause-and-effect transition, ask whether the second fact would hold without the first.
+      Combine the premises. A weapon gives supremacy only if rivals lack it, and disease kept Oyo’s rivals from having horses. It follows that the disease, costly as it was, secured Oyo’s power. Set between commas, “then” means “it follows that.”
+      A conclusion can sound like a reversal when it is paradoxical. Ask whether the earlier sentences have already proved it.
 
   - id: trn-019
     difficulty: medium
@@ -441,24 +441,24 @@ questions:
     difficulty: hard
     topic: Ainu trade networks
     passage: |-
-      The silk robes that eighteenth-century Japanese collectors called “Ezo brocade” were named for the northern Ainu lands where merchants obtained them. The Ainu of Hokkaido, who supplied those merchants, acquired the garments from trading partners on the island of Sakhalin. ______ the robes passed through communities along the Amur River, which received them from Chinese officials.
+      Little in the eighteenth-century record sustains the picture of the Ainu as a people cut off from the world, remote as their northern homelands appeared to Japanese officials. ______ it was they who relieved the isolation of others, relaying Chinese silks by way of Sakhalin to a Japan whose own subjects were forbidden to travel abroad.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Subsequently,'
+      - text: 'Even so,'
         mistake: |-
-          Trade routes are usually described from start to finish, but this one runs backward. The Amur communities got the robes from Chinese officials, not from the Ainu.
+          Trade seems to come in spite of remoteness, but remoteness is only a side remark. The main clause denies that the Ainu were cut off, and their trading confirms that.
+      - text: 'By comparison,'
+        mistake: |-
+          The Ainu and the Japanese are compared within the second sentence. Across the two sentences the subject stays the same: “they” are still the Ainu.
       - text: 'As a result,'
         mistake: |-
-          One exchange does lead to another, but this reverses the direction. The robes reached Sakhalin because they had come through the Amur region first.
-      - text: 'In other words,'
-        mistake: |-
-          The Amur River and Chinese officials are new links in the chain. They aren’t another way of describing the exchange with Sakhalin.
-      - text: 'Earlier still,'
+          The state of the historical record didn’t cause the Ainu to carry silks. Their trading is the evidence against the picture of isolation, not an effect of rejecting it.
+      - text: 'On the contrary,'
         correct: true
     rationale: |-
-      Track who got the robes from whom. Japanese merchants got them from the Ainu of Hokkaido, who got them from Sakhalin. The Amur communities received them from Chinese officials, so that stage is nearest the source. Each sentence steps further back, and “earlier still” continues the pattern.
-      The order of sentences needn’t be the order of events. Build the timeline yourself.
+      “Little… sustains the picture” is a disguised denial: the Ainu were not cut off. The next sentence asserts the very opposite of that picture, that they connected others to the world. “On the contrary” follows a denial and replaces the rejected idea with its reverse.
+      This phrase can link two sentences that agree. What it opposes is the idea that the first one rejects.
 
   - id: trn-021
     difficulty: easy
@@ -510,24 +510,24 @@ questions:
     difficulty: hard
     topic: Bartók’s field recordings
     passage: |-
-      Composer Béla Bartók recorded thousands of village melodies on wax cylinders, later notating even the singers’ fleeting ornaments and wavering pitches. His most detailed transcriptions are descriptive rather than prescriptive. ______ they document what one singer happened to do on one occasion, not what a performer of the song ought to do.
+      A folk song exists only as what its many renditions share, so whatever a transcription gains in fidelity to one performance it forfeits in fidelity to the song. Composer Béla Bartók, replaying his wax-cylinder recordings at reduced speed, notated individual villagers’ most fleeting ornaments with astonishing precision. ______ his transcriptions misrepresent the songs that he labored to preserve.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Even so,'
+      - text: 'All the same,'
         mistake: |-
-          Capturing just one occasion may sound like a shortcoming of such detailed work. But that is what “descriptive” means here, so there’s no tension.
-      - text: 'Besides,'
+          Misrepresenting songs despite great precision sounds natural. But the opening says that precision about one performance is exactly what costs a transcription its fidelity to the song.
+      - text: 'To that end,'
         mistake: |-
-          This would add a separate point about the transcriptions. The sentence’s two halves simply match the two terms that came just before.
-      - text: 'That is,'
+          This would make misrepresentation a step taken toward some goal. It was an unintended price of Bartók’s precision; his aim was to preserve the songs.
+      - text: 'To that extent,'
         correct: true
-      - text: 'By contrast,'
+      - text: 'In addition,'
         mistake: |-
-          “Rather than” and “not” do signal contrasts, but each stays inside its own sentence. The two sentences say the same thing about the same transcriptions.
+          This treats misrepresenting the songs as a separate fact about the transcriptions. By the opening principle, it is the same precision seen from the other side.
     rationale: |-
-      Line the sentences up. “Descriptive” corresponds to documenting what one singer did, and “prescriptive” corresponds to saying what a performer ought to do. The last sentence translates the abstract terms into plain ones, so “that is” fits.
-      When both sentences contain a contrast, check whether it’s the same contrast twice. If it is, you’re reading a restatement.
+      The first sentence sets up a trade-off: the truer a transcription is to one performance, the less true it is to the song. Bartók was extremely true to single performances, so he was untrue to the songs in the same measure. “To that extent” means “to just that degree.”
+      A principle stated early can turn what looks like praise into the grounds for a criticism.
 
   - id: trn-024
     difficulty: medium

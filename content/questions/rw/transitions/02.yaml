@@ -4,24 +4,24 @@ questions:
     difficulty: hard
     topic: Mapungubwe gold
     passage: |-
-      Over the thirteenth century, the rulers of Mapungubwe, in southern Africa, made themselves ever more remote, withdrawing to a hilltop high above their subjects. ______ their gold was binding them ever more closely to strangers across the Indian Ocean, through a trade that predated the withdrawal and was neither prompted nor interrupted by it.
+      That gold left thirteenth-century Mapungubwe, in southern Africa, for Indian Ocean markets is not in dispute, but the metal can hardly have been valued there solely for what it would buy. ______ one must suppose that the artisans who fashioned it into a scepter and a rhinoceros for the hilltop graves were honoring the dead with nothing more than unspent currency.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'All the while,'
+      - text: 'Otherwise,'
         correct: true
       - text: 'Instead,'
         mistake: |-
-          Remoteness and closeness are opposites, but “instead” would mean that the trade happened in place of the withdrawal. The text says that both occurred.
-      - text: 'Thereafter,'
+          After a denial, you expect the view that replaces it. But gold as mere “unspent currency” is the very view that was denied, not its replacement.
+      - text: 'Accordingly,'
         mistake: |-
-          History passages often move forward in time, but this trade “predated the withdrawal” and ran throughout it, so it wasn’t a later stage.
-      - text: 'In turn,'
+          “One must suppose” sounds like a conclusion. If gold meant more than what it would buy, though, it can’t follow that the grave goods were only currency.
+      - text: 'Indeed,'
         mistake: |-
-          This would make the overseas ties the next link in a chain of effects. The text specifies that the withdrawal did not prompt the trade.
+          The scepter and rhinoceros could support the writer’s claim, but the sentence as worded calls them “nothing more than” money, which contradicts that claim instead of strengthening it.
     rationale: |-
-      The end of the passage fixes the relationship: the trade began before the rulers withdrew, wasn’t caused by their move, and never stopped for it. Two separate developments were unfolding over the same period, which is what “all the while” expresses.
-      Opposite-sounding ideas don’t always replace each other. Check whether both are true at once.
+      The writer claims that gold was more than money at Mapungubwe. The second sentence describes gold as nothing but money, so it can’t be the writer’s own belief. It is the implausible thing that you would have to believe if the claim were false, and “otherwise” means “if that weren’t so.”
+      Writers sometimes defend a claim by spelling out where denying it would lead.
 
   - id: trn-027
     difficulty: easy
@@ -119,24 +119,24 @@ questions:
     difficulty: hard
     topic: snowflake branching
     passage: |-
-      The near symmetry of a snowflake invites the mistaken inference that one arm sets a pattern for the rest. As the crystal falls through a patch of humid air, an arm sprouts side branches in response to local conditions alone. ______ its five counterparts, to which no signal passes, do likewise, having entered the same patch at the same instant.
+      A snowflake’s six arms match not because any signal passes among them but because each registers, with exquisite sensitivity, every temperature and humidity that it meets. ______ crystals that were indistinguishable when they formed in a cloud reach the ground bearing little resemblance to one another, no two having tumbled through quite the same succession of conditions.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'In turn,'
+      - text: 'On the contrary,'
         mistake: |-
-          This suggests that the other arms follow the first or react to it. That is exactly the “mistaken inference” the opening sentence warns against.
-      - text: 'As a result,'
+          Matching arms and mismatched crystals sound opposed, but this phrase would reject the explanation just given. The second sentence relies on that explanation.
+      - text: 'In spite of this,'
         mistake: |-
-          The five arms branch because of the humid air, not because one arm branched. With “no signal” passing, the first arm’s growth causes nothing in the others.
-      - text: 'Meanwhile,'
+          The crystals don’t diverge in spite of their sensitivity to the air. That sensitivity is exactly why different paths leave them with different shapes.
+      - text: 'By the same logic,'
         correct: true
-      - text: 'By contrast,'
+      - text: 'To illustrate,'
         mistake: |-
-          Moving from one arm to the other five can feel like a contrast, but they “do likewise,” and for the same reason.
+          An illustration would show the arms of one flake growing alike. This sentence turns to a different fact, that separate flakes grow unalike.
     rationale: |-
-      The passage denies that one arm leads and the others copy. Each responds to the air on its own, and all six reach that air “at the same instant.” The events are simultaneous and independent, so “meanwhile” is the logical link.
-      The order in which a writer describes events isn’t necessarily an order of time or of cause.
+      Arms match because shape records conditions, and all six arms meet the same conditions. Separate crystals differ because shape records conditions, and no two meet the same ones. The outcomes are opposite, but one principle explains both, so “by the same logic” fits.
+      Before choosing a contrast for opposite results, compare the reasons given for them.
 
   - id: trn-032
     difficulty: medium
@@ -165,24 +165,24 @@ questions:
     difficulty: hard
     topic: Banda nutmeg
     passage: |-
-      Europeans credited nutmeg with an abundance of virtues, but what recommended it to the Dutch East India Company, whose ambition was monopoly, was a certain deficiency in the tree. ______ it had failed to establish itself as a crop much beyond the Banda Islands, an archipelago small enough for a single fleet to seize and patrol.
+      A monopolist prizes in a crop much that an ordinary grower would deplore, and the Dutch East India Company could scarcely have improved on nutmeg. The tree was cultivated almost nowhere beyond the tiny Banda Islands. ______ its seeds soon lose the power to sprout, and any that survived being carried abroad would repay their planter with years of barrenness.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Specifically,'
+      - text: 'Better still,'
         correct: true
-      - text: 'Nonetheless,'
+      - text: 'Granted,'
         mistake: |-
-          “Failed” sounds like a turn away from what “recommended” the tree. For a company seeking a monopoly, though, that failure was the attraction itself.
+          Perishable seeds sound like a drawback to be conceded. For a company guarding a monopoly, they are an advantage, since they frustrate anyone trying to start a rival plantation.
       - text: 'Consequently,'
         mistake: |-
-          This treats the limited range as the effect of some other, unnamed flaw. The limited range is the deficiency, and it preceded the company’s interest.
-      - text: 'Furthermore,'
+          This reverses any link between the facts. Short-lived seeds might help explain a narrow range, but a narrow range isn’t what makes the seeds short-lived.
+      - text: 'By contrast,'
         mistake: |-
-          This would make the narrow range a second attraction, leaving the “certain deficiency” unexplained. The passage describes just one, first vaguely and then exactly.
+          The text moves from the islands to places abroad, but both facts point the same way: nutmeg was hard for anyone else to grow.
     rationale: |-
-      “A certain deficiency” leaves you asking which one, and why a company would welcome it. The second sentence answers: the tree was grown in just one tiny place, so its supply could be controlled. The sentence identifies the deficiency, making “specifically” the right link.
-      A deliberately vague phrase is often a promise that the next sentence will spell it out.
+      The opening tells you whose standard to apply: a monopolist likes what growers hate. A tiny range made nutmeg easy to control. Perishable seeds and slow-bearing trees made it hard for rivals to grow elsewhere, a second advantage for the company. “Better still” adds a further benefit.
+      Decide whether a fact is good or bad from the passage’s point of view, not from its gloomy wording.
 
   - id: trn-034
     difficulty: easy
@@ -234,24 +234,24 @@ questions:
     difficulty: hard
     topic: payments for watershed protection
     passage: |-
-      A city gains nothing for its water supply by paying upstream landowners who never intended to cut their forests, since it merely purchases what it would have had anyway. ______ it accomplishes little by paying landowners who fully intended to cut theirs, if they respond by clearing a different slope above the same river.
+      A payment to an upstream landowner benefits a city’s water supply only if it averts the clearing of forest, yet the offer of a flat fee is most eagerly taken up by owners who would sacrifice nothing in honoring its terms. A program’s readiest successes in recruitment, ______ are its emptiest as conservation.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'By contrast,'
+      - text: 'however,'
         mistake: |-
-          The two groups of landowners have opposite intentions, but the sentences reach matching verdicts: the city “gains nothing” from one and “accomplishes little” with the other.
-      - text: 'That is,'
+          The move from “successes” to “emptiest” is a contrast inside the sentence. The same tension was already expressed by “yet,” so the two sentences agree.
+      - text: 'moreover,'
         mistake: |-
-          Both sentences describe wasted money, yet the second isn’t a rewording. It concerns different landowners and a different way for a payment to fail.
-      - text: 'Similarly,'
+          This would introduce a second flaw in such programs. Owners who sacrifice nothing were never going to clear their land, so this is the first flaw again.
+      - text: 'in other words,'
         correct: true
-      - text: 'As a result,'
+      - text: 'for instance,'
         mistake: |-
-          Wasting money on owners who would never cut doesn’t cause the second problem. That one arises independently, when other owners move their clearing elsewhere.
+          “A program” may look like a particular case, but none is named or described. The sentence is just as general as the one before it.
     rationale: |-
-      “Never intended” and “fully intended” make the sentences look opposed, but those phrases only identify the landowners. The main clauses say that the city “gains nothing” and “accomplishes little.” Two different payments are alike in leaving the river no better protected.
-      A transition relates what sentences assert, so compare their main verbs before their details.
+      Decode the first sentence. Owners who “would sacrifice nothing” never meant to clear their forests, so paying them averts nothing, and they are the quickest to sign up. The second sentence says just that: the easiest recruits do the least for conservation. It is a restatement.
+      A paraphrase may share almost no words with its original. Translate both sentences into plain language and compare them.
 
   - id: trn-037
     difficulty: medium
@@ -418,24 +418,24 @@ questions:
     difficulty: hard
     topic: tuned mass dampers
     passage: |-
-      A tuned mass damper, the huge counterweight that steadies some skyscrapers, is no cure-all. Calibrated to a single frequency, it loses effectiveness whenever a tower’s natural rhythm drifts from that value. ______ a damper whose calibration remains flawless needs several swings to get going, by which time an earthquake’s sharpest jolt may have passed.
+      Popular accounts credit the tuned mass damper, a huge counterweight hung in some skyscrapers, with averting collapse, though such towers are generally designed to withstand the fiercest winds unaided. ______ the loss of its damper would render a tower’s upper floors intolerable in a gale, subjecting the occupants to a nauseating sway well within the tolerance of the steel.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'By contrast,'
+      - text: 'Worse still,'
         mistake: |-
-          A flawless calibration is the opposite of a drifting one, so you expect good news. But the well-tuned damper falls short too, which continues the criticism.
-      - text: 'What is more,'
+          “Intolerable” sounds like an escalation, but queasy occupants are a much smaller matter than collapse, and the previous clause was reassuring, not a first piece of bad news.
+      - text: 'At worst,'
         correct: true
-      - text: 'For this reason,'
+      - text: 'Accordingly,'
         mistake: |-
-          The slow start can’t be caused by drifting out of tune, because it affects even a damper whose calibration “remains flawless.”
-      - text: 'More precisely,'
+          Harm from losing the damper might seem to follow from the popular view. But the writer has undercut that view, and a tower’s strength doesn’t cause its occupants’ discomfort.
+      - text: 'On the contrary,'
         mistake: |-
-          The technical detail makes this look like a refinement of the point about frequency. Response time is a separate weakness, present when the frequency is exactly right.
+          This would deny that the towers can withstand wind unaided. The sway is “well within the tolerance of the steel,” which confirms that they can.
     rationale: |-
-      The opening claim is that a damper “is no cure-all.” One reason is that it can fall out of tune. The last sentence supplies an independent reason: it responds slowly even when in tune. “What is more” adds a second piece of support.
-      Use the topic sentence to see what job each later sentence does. Sentences with the same job are joined by addition.
+      The writer rejects the idea that a tower would collapse without its damper. The second sentence sounds alarming, but it describes only discomfort; the steel is fine. It names the most harm that could really occur, far short of collapse, and “at worst” sets such an upper limit.
+      Measure a dramatic statement against the claim before it. It may be scaling that claim down.
 
   - id: trn-045
     difficulty: medium
@@ -464,24 +464,24 @@ questions:
     difficulty: hard
     topic: giant viruses
     passage: |-
-      Mimivirus sat in plain view for a decade, misfiled as a bacterium by microscopists who took it for granted that no virus could be so large. ______ giant viruses in seawater long stayed out of view altogether, discarded unexamined by oceanographers who collected only what passed through their finest filters, confident that any virus would.
+      Giant viruses, some larger than bacteria, abound in seawater, but virologists long prepared their samples by discarding whatever a bacteria-proof filter retained, building into their method an assumption about size that they ought to have been testing. ______ that assumption, false though it was, emerged from survey after survey with its record unblemished.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
       - text: 'Nevertheless,'
         mistake: |-
-          “In plain view” and “out of view” sound opposed, but the oceanographers’ oversight didn’t occur despite the microscopists’ error. Both groups missed viruses through the same assumption.
-      - text: 'As a consequence,'
+          A false idea’s survival seems to call for contrast, but “false though it was” already handles that. The assumption survived because of the filtering, not in spite of it.
+      - text: 'Admittedly,'
         mistake: |-
-          The two oversights share a cause, but one didn’t produce the other. The oceanographers were misled by their own confidence, not by the misfiling of mimivirus.
-      - text: 'In much the same way,'
+          This would concede that the surveys count in the assumption’s favor. They don’t: surveys that discard every large virus merely show the flaw that the writer is describing.
+      - text: 'Predictably,'
         correct: true
-      - text: 'To be specific,'
+      - text: 'Similarly,'
         mistake: |-
-          The first sentence is already about one specific virus. The second moves to other viruses and other scientists instead of giving details about that case.
+          Both sentences concern the same assumption and the same sampling. The spotless record is the outcome of that method, not a second case resembling it.
     rationale: |-
-      Look past the difference between being seen and unseen. The microscopists assumed that no virus could be large. The oceanographers, “confident that any virus would” pass through a fine filter, assumed that too. Two separate groups overlooked giant viruses through the same belief.
-      Two events with a common cause are parallel cases; don’t mistake either one for the cause of the other.
+      The unstated assumption is that all viruses are tiny. Virologists threw away everything large before looking, so their surveys could never find a counterexample. The assumption’s perfect record is just what that method would be expected to produce, and “predictably” says so.
+      When an outcome seems surprising, check whether the previous sentence has described something that made it inevitable.
 
   - id: trn-047
     difficulty: easy

@@ -96,24 +96,24 @@ questions:
     difficulty: hard
     topic: tip-of-the-tongue states
     passage: |-
-      The sensation of having a word on the tip of one’s tongue arises too sporadically in daily life to be studied unless it can be produced on demand. Neither easy recall nor plain ignorance will serve; psychologists investigating the state must contrive a near miss. ______ they read participants definitions of words, such as “sextant,” that are widely known but seldom used.
+      The feeling that a word is on the tip of one’s tongue presents itself as a glimpse into memory, yet its intensity is no guarantee that the word being pursued is the right one. ______ memory need hold no candidate whatsoever, to judge from reports of the feeling by people quizzed about facts that experimenters have fabricated.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Instead,'
+      - text: 'That is,'
         mistake: |-
-          The previous sentence rejects two options, but it has already named their replacement. Reading definitions is how the investigators contrive a near miss, not a substitute for doing so.
-      - text: 'Failing that,'
+          Both sentences say that the feeling can mislead, but pursuing a wrong word and having no word to pursue are different failures. The second goes beyond the first.
+      - text: 'Consequently,'
         mistake: |-
-          Talk of near misses makes failure seem relevant, but this phrase introduces a backup plan. Reading definitions is the way to produce the near miss, not a fallback.
-      - text: 'To that end,'
+          That the word may be wrong doesn’t prove that there may be no word. The second claim rests on its own evidence, the quizzes about fabricated facts.
+      - text: 'For that matter,'
         correct: true
-      - text: 'By the same token,'
+      - text: 'Even so,'
         mistake: |-
-          This phrase introduces a separate point that holds for the same reason. The definitions aren’t a parallel case; they are the method for producing the near miss.
+          After “no guarantee,” this would introduce something in the feeling’s favor. Having the feeling about a made-up fact is another mark against its reliability.
     rationale: |-
-      The sentence before the blank sets a goal: investigators “must contrive a near miss.” Words that people know but seldom use are just the ones they will almost recall, so reading out their definitions is a way of reaching that goal.
-      “To that end” links a goal to the action taken for it. A goal can be signaled by “must” as well as by “hoped” or “wanted.”
+      The first sentence says that the feeling doesn’t guarantee the right word. The second extends the doubt: it doesn’t guarantee any word at all. “For that matter” adds a related point to which the same remark applies, often a more sweeping one.
+      To separate extension from restatement, ask whether the first sentence could be true while the second was false. Here it could.
 
   - id: trn-056
     difficulty: easy
@@ -142,24 +142,24 @@ questions:
     difficulty: hard
     topic: bee orchid deception
     passage: |-
-      Bee orchids of the genus *Ophrys* offer no nectar, relying on a counterfeit of a female bee’s scent to attract males. A male that is fooled once gains nothing, and neither, as yet, does the plant whose pollen he carries off. Wary for a time, he shuns all such flowers and flies on. ______ he succumbs to another, often so far away that the pollen reaches an unrelated plant.
+      A bee orchid that lures a male bee with a counterfeit of female scent gains nothing until the same insect is deceived again. So instructive is the first disappointment that its victims commonly abandon the whole patch. ______ they spare the orchid a cost of honest dealing, for a well-rewarded bee lingers, squandering pollen on the donor’s own flowers and those of its kin.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Consequently,'
+      - text: 'Worse still,'
         mistake: |-
-          His wariness helps explain the distance, but the main statement is that he is fooled again. Being wary doesn’t cause that; it happens once the wariness fades.
-      - text: 'Meanwhile,'
+          Losing the bees looks bad, and “cost” and “squandering” keep up the gloom. But that cost falls on plants that reward bees; the orchid is spared it.
+      - text: 'To that end,'
         mistake: |-
-          This would have him falling for the trick during his wary spell. “For a time” sets up a stage that ends before the next one begins.
-      - text: 'That is,'
+          This would mean that the bees act with the aim of helping the orchid. They leave because they have been disappointed, and the benefit is accidental.
+      - text: 'Failing that,'
         mistake: |-
-          Succumbing to a flower isn’t another way of saying that he shuns flowers. It is a new event, and the reverse of his earlier behavior.
-      - text: 'Eventually,'
+          This introduces what happens if the previous thing doesn’t. The orchid benefits when the bees do abandon the patch, not when they fail to.
+      - text: 'In so doing,'
         correct: true
     rationale: |-
-      Two quiet time cues control this passage: the plant has gained nothing “as yet,” and the bee is wary “for a time.” Both promise a later stage, which arrives when he is fooled again and delivers the pollen.
-      “Eventually” marks that later stage. Test a transition against the sentence’s main clause, here “he succumbs,” and not against a phrase attached to its end.
+      Departing bees seem like a loss for the orchid. But bees that stay waste pollen on the same plant and its relatives, so by leaving, the disappointed bees do the orchid a favor. One act has a second, unintended effect, which is what “in so doing” expresses.
+      Keep track of whom each phrase describes. Here the negative words apply to honest plants, not to the orchid.
 
   - id: trn-058
     difficulty: medium
@@ -257,24 +257,24 @@ questions:
     difficulty: hard
     topic: Madhubani painting
     passage: |-
-      When women in India’s Madhubani district began transferring their ritual wall paintings to paper for sale in the 1960s, the images lost their ceremonial settings. Buyers’ tastes encouraged some repetition. Yet painters gained incomes, individual reputations, and latitude to treat new subjects, and the old motifs found new practitioners. ______ the market did less to diminish the tradition than to enlarge it.
+      Those who lament what commerce did to Madhubani painting, which women in India began transferring from walls to paper for sale in the 1960s, are mourning a changelessness that never existed. ______ the earlier muralists had no buyers’ whims to accommodate. It takes no buyer to alter images that are periodically plastered over and painted afresh from memory.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Even so,'
+      - text: 'After all,'
         mistake: |-
-          This would work directly after the losses. But “Yet” has already turned to the gains, and the final sentence agrees with those gains.
-      - text: 'On balance,'
+          Having no buyers is a reason to think that the old art stayed the same. That supports the mourners, whereas this phrase would have to support the writer.
+      - text: 'Granted,'
         correct: true
-      - text: 'To be sure,'
+      - text: 'In other words,'
         mistake: |-
-          This phrase concedes a point to the other side. “Diminish” may catch your eye, but the sentence delivers the writer’s own favorable verdict.
+          “Never existed” and “no buyers” are both negative, but they say different things. One denies that the art was stable, and the other suggests why it might have been.
       - text: 'What is more,'
         mistake: |-
-          After a list of gains, another seems likely. But the sentence names no further gain; it weighs the ones already listed against the earlier losses.
+          This would add a second point against the mourners. The muralists’ freedom from buyers is a point on the mourners’ side, which the last sentence then answers.
     rationale: |-
-      The passage lists losses (ceremonial settings, some variety) and then gains (income, reputation, new subjects, new painters). The last sentence sets one group against the other, “less to diminish” than “to enlarge,” and gives a verdict.
-      “On balance” introduces a judgment reached after weighing both sides. A closing transition may refer to the whole passage, so reread from the top.
+      The writer holds that the art was always changing. The muralists’ having no buyers to please favors the opposite view, that it was stable before commerce. The last sentence answers that point: repainting from memory changes images anyway. The middle sentence is therefore a concession, marked by “granted.”
+      A rebuttal doesn’t always begin with “but.” Work out which side each sentence helps.
 
   - id: trn-063
     difficulty: medium
@@ -326,24 +326,24 @@ questions:
     difficulty: hard
     topic: Dilmun seals
     passage: |-
-      For generations, the merchants of Dilmun, a Bronze Age trading center on Bahrain, absorbed the influence of their Mesopotamian partners, whose gods and heroes left a growing mark on the imagery of Dilmun’s seals. ______ the seals themselves remained overwhelmingly round stamps, quite unlike the cylinders that Mesopotamians rolled across their clay.
+      A round stamp seal of the kind made in Dilmun, a Bronze Age trading center on Bahrain, need not betray the presence of a Dilmunite wherever it is unearthed, so readily did such objects change hands. ______ a colony of Dilmunites quick to adopt their Mesopotamian hosts’ cylinder seals could have flourished for generations and left excavators none the wiser.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'All the while,'
+      - text: 'Conversely,'
         correct: true
-      - text: 'In turn,'
+      - text: 'For instance,'
         mistake: |-
-          Trade suggests give-and-take, but keeping round stamps was neither a repayment for the borrowing nor its next effect. It was something that didn’t change.
-      - text: 'Accordingly,'
+          The colony does show that seals can mislead, but an example of the first sentence would be a Dilmun seal with no Dilmunite. This is Dilmunites with no Dilmun seal.
+      - text: 'In other words,'
         mistake: |-
-          If the borrowing had led to anything, it would have been the adoption of cylinders. Holding on to a different shape doesn’t follow from it.
-      - text: 'On the contrary,'
+          Both sentences warn against trusting seals, but about different errors: seeing Dilmunites who weren’t there and missing Dilmunites who were. Neither statement contains the other.
+      - text: 'Consequently,'
         mistake: |-
-          The two habits do differ, but this phrase denies the previous statement. The merchants really did borrow imagery; both things were true together.
+          That Dilmun’s seals reached other owners doesn’t establish that Dilmunites could go undetected. That possibility depends on a separate habit, their adopting foreign seals.
     rationale: |-
-      The first sentence describes a long period of borrowing. The second describes what stayed constant throughout that period: the round shape of the seals.
-      “All the while” presents two things as going on together, often with a hint of tension between them. Keep “on the contrary” for cases in which the second statement rejects the first, not those in which both hold.
+      Reduce each sentence to its skeleton. The first says that there can be Dilmun seals without Dilmunites. The second says that there can be Dilmunites without Dilmun seals. The same two terms have traded places, and “conversely” introduces a statement turned around in this way.
+      A reversal needn’t involve disagreement or any obvious opposites. Look at what is present and what is absent in each case.
 
   - id: trn-066
     difficulty: easy
@@ -395,24 +395,24 @@ questions:
     difficulty: hard
     topic: recess timing
     passage: |-
-      When recess follows lunch, every minute that a child spends eating is a minute of play forgone, and much food goes uneaten. Scheduling recess first adds no time to the meal and nothing to the menu; it merely leaves children with nothing to hurry toward. ______ a reform that does not touch what is served can alter what is eaten.
+      Children often discard less food when recess precedes lunch, supposedly because exercise sharpens appetite, though the explanation may lie wholly in their having nothing left to hurry toward. ______ a recess spent sitting motionless indoors ought to empty just as many plates as one spent running, a result that would astonish the schedule’s advocates were it ever obtained.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'In this way,'
+      - text: 'In that case,'
         correct: true
+      - text: 'After all,'
+        mistake: |-
+          Equal results from sitting and running would be good evidence for the hurry explanation. But no such result has been obtained, so it can’t be offered as support.
+      - text: 'Even so,'
+        mistake: |-
+          A motionless recess clashes with the exercise theory, but the previous sentence ends on a rival theory. Equal results are exactly what that rival predicts.
       - text: 'By contrast,'
         mistake: |-
-          “A reform” can sound like a second, different policy. It is the same one, scheduling recess first, now described in general terms.
-      - text: 'Granted,'
-        mistake: |-
-          “Granted” admits a point that works against the writer. That the schedule changes what children eat is the very point the writer has been building toward.
-      - text: 'Beyond that,'
-        mistake: |-
-          This would introduce a further, separate benefit. But the change in eating is simply the outcome of removing the hurry, which was just described.
+          Sitting differs from exercising, but that comparison lies within the second sentence. The sentence as a whole develops the idea just proposed instead of opposing it.
     rationale: |-
-      Children waste food because they hurry to play. Putting recess first removes the reason to hurry, and that is the mechanism by which eating changes even though the menu doesn’t.
-      “In this way” connects a mechanism with its outcome. When a sentence uses a general phrase such as “a reform,” check whether it names something new or something you have already met.
+      The first sentence ends with a possibility: children eat more only because they aren’t rushing off to play. If that is right, exercise is irrelevant, and a motionless recess should work equally well. “Ought to” and “were it ever obtained” mark this as a prediction, which “in that case” introduces.
+      Distinguish evidence for a hypothesis from an untested consequence of it.
 
   - id: trn-069
     difficulty: easy
@@ -441,24 +441,24 @@ questions:
     difficulty: hard
     topic: microneedle patches
     passage: |-
-      A hypodermic needle overcomes the skin’s outer barrier by far overshooting it, and the pain of an injection is largely the price of that excess. Medicated creams spare the nerves, but few large molecules applied in them get past the barrier at all. The tiny projections on a microneedle patch, ______ go just deep enough, and no deeper.
+      Microneedle patches, which deposit a vaccine no deeper than the skin, tend to be regarded as a concession to the squeamish, their comfort presumably purchased at some cost in potency. The muscle that a conventional needle reaches, ______ has long been the standard destination on largely practical grounds, its immune sentinels being sparse beside those of the layers pierced along the way.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'meanwhile,'
+      - text: 'however,'
         correct: true
-      - text: 'likewise,'
-        mistake: |-
-          Patches and creams both spare the nerves, but this sentence says that the projections go deep enough, which is exactly what creams fail to do.
-      - text: 'for instance,'
-        mistake: |-
-          A patch sits on the skin as a cream does, but it isn’t an example of a treatment that fails to cross the barrier. It crosses it.
       - text: 'after all,'
         mistake: |-
-          This phrase offers a reason for believing the previous statement. The depth that a patch reaches does nothing to explain why creams fall short.
+          Muscle’s being “the standard destination” seems to justify doubts about patches. But it is standard for practical reasons and has fewer immune cells than skin, which undercuts those doubts.
+      - text: 'accordingly,'
+        mistake: |-
+          This would mean that muscle is preferred because it gives a more potent response. The sentence credits practical convenience and says that skin is richer in immune cells.
+      - text: 'likewise,'
+        mistake: |-
+          The patch is presumed to be weak because it is shallow. The second sentence doesn’t match that presumption with another; it gives facts that make shallowness an advantage.
     rationale: |-
-      Needles go too deep, creams don’t go deep enough, and microneedles go “just deep enough.” The last sentence sets a third method against the first two.
-      “Meanwhile” isn’t only about time: it can also mean “on the other hand,” turning to a case that differs. If the usual contrast words are missing from the choices, look for one with a second meaning.
+      The first sentence reports an assumption: vaccine delivered to the skin must be less potent. The second seems at first to agree, but it says that muscle is used for practical reasons and has fewer “immune sentinels” than the layers above it, meaning the skin. That undermines the assumption, so “however” fits.
+      A sentence’s decisive information may sit in its final phrase.
 
   - id: trn-071
     difficulty: medium
@@ -487,24 +487,24 @@ questions:
     difficulty: hard
     topic: Gwendolyn Brooks’s sonnets
     passage: |-
-      The sonnet’s exact rhymes imply a world in which things finally come into accord. Writing of Black soldiers who served a segregated nation in World War II, Gwendolyn Brooks had use for the form’s dignity but needed to withhold that assurance. ______ she built the sonnets of “Gay Chaps at the Bar” on sounds that nearly match but do not.
+      A poem’s form is most eloquent when it shares its subject’s predicament, and Gwendolyn Brooks’s “Gay Chaps at the Bar” concerns Black soldiers to whom a nation’s promises were at best approximately kept. ______ these sonnets by a famously exacting technician default on the form’s own central pledge, line after line arriving at a sound that falls just short of rhyme.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'All the same,'
+      - text: 'Nevertheless,'
         mistake: |-
-          Writing sonnets despite doubts about the form sounds like a concession. But the sentence is about imperfect rhymes, which act on those doubts instead of ignoring them.
-      - text: 'By the same token,'
+          An exacting poet’s missing her rhymes sounds unexpected, but that tension stays inside the second sentence. The first sentence gives you every reason to expect such rhymes.
+      - text: 'Unfortunately,'
         mistake: |-
-          This introduces a second point that parallels the first. The near rhymes aren’t another need resembling hers; they are her way of meeting the need.
-      - text: 'Conversely,'
+          “Default” and “falls just short” sound like faults. By the writer’s opening standard they are a success, since the form suffers what the soldiers suffer.
+      - text: 'In other words,'
         mistake: |-
-          Near rhymes do differ from the exact rhymes of the opening sentence, but the turn has already been made. This sentence continues from her need to withhold assurance.
-      - text: 'For that purpose,'
+          Both sentences involve broken promises, but the first concerns the poems’ subject and the second their rhymes. The description of the rhymes is new information.
+      - text: 'Fittingly,'
         correct: true
     rationale: |-
-      Exact rhyme suggests that all will come into accord, and Brooks “needed to withhold that assurance.” Sounds that “nearly match but do not” are imperfect rhymes, which keep the sonnet’s shape while denying that comfort.
-      The technique serves her aim, so “for that purpose” fits. With abstract prose, work out what each description refers to before you decide how the sentences connect.
+      The writer says that form works best when it shares its subject’s situation. The soldiers received promises that were only approximately kept, and the sonnets promise rhyme but deliver it only approximately. The form suits the subject, which is what “fittingly” points out.
+      Judge an apparent flaw by the standard that the passage sets, since that standard may make it a virtue.
 
   - id: trn-073
     difficulty: easy
@@ -556,21 +556,21 @@ questions:
     difficulty: hard
     topic: Kufic calligraphy
     passage: |-
-      Early Qur’ans written in the stately, angular script known as Kufic can seem indifferent to a reader’s needs, but their pages presuppose a particular kind of reader. ______ they assume one who already knows the text by heart and can do without the dots, often omitted, that distinguish otherwise identical letters.
+      Scribes’ eventual adoption of vowel signs, and of consistent dots to distinguish otherwise identical letters, made it possible to recover the exact wording of the Qur’an from the page alone. ______ a manuscript in the stately script known as Kufic was perfectly legible to just those readers who could most easily have done without it.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Moreover,'
+      - text: 'As a result,'
         mistake: |-
-          “They assume” sounds like a second thing that the pages do. But it repeats “presuppose” and identifies the same reader, so no separate point is added.
-      - text: 'Specifically,'
+          “Perfectly legible” sounds like the effect of the new marks. But the page is legible only to people who hardly need it, which is the problem that the marks solved.
+      - text: 'Until then,'
         correct: true
-      - text: 'Instead,'
+      - text: 'By then,'
         mistake: |-
-          This might follow “indifferent to a reader’s needs,” but the first sentence has already made that turn. The new sentence agrees that a particular reader is presupposed.
-      - text: 'In turn,'
+          This places the situation at the point when the marks had been adopted. Once the page alone was enough, legibility was no longer limited to readers who knew the text.
+      - text: 'Indeed,'
         mistake: |-
-          “In turn” marks the next link in a chain of effects. Assuming a reader who knows the text isn’t an effect of the presupposition; it is the presupposition.
+          This would strengthen the claim that the page alone was enough. A page useful only to those who already know its words is the opposite of that.
     rationale: |-
-      The first sentence ends by pointing to “a particular kind of reader” without saying what kind. The second fills the gap: someone who already knows the text by heart.
-      “Specifically” introduces the exact identity of something just referred to in general terms. When the previous sentence has two clauses, link the transition to the one that carries its main point.
+      Readers who “could most easily have done without” a manuscript are those who knew the text by heart. A page legible to “just those readers” can’t be read from its marks alone. The sentence must describe the time before the dots and vowel signs were adopted, so “until then” fits.
+      Work out whether a sentence describes the problem or the solution before placing it in time.

@@ -158,24 +158,24 @@ questions:
     difficulty: hard
     topic: pika haypiles
     passage: |-
-      What disqualifies a plant as a meal can recommend it as a provision, so an animal’s stores need not mirror its daily diet. Chemicals that deter grazers often deter decay as well. The American pika, ______ eats little toxin-laden alpine avens in summer but packs it into winter haypiles, where the plant keeps for months while its toxins dwindle.
+      The American pika stocks its winter haypile with alpine avens, a plant that becomes fit to eat in quantity only after months of storage, once its toxins have broken down. ______ the avens earns its place in the larder, the unwholesomeness that deters its collector being no less discouraging to the microbes that would rot the hoard.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'by contrast,'
+      - text: 'At that point,'
         mistake: |-
-          The pika’s summer and winter habits differ, but “but” already covers that. The pika doesn’t differ from the animals described earlier; it behaves just as predicted.
-      - text: 'nevertheless,'
+          The plant seems to earn its place once it is edible. But the service described depends on its being unwholesome, and by that point the toxins are gone.
+      - text: 'In other words,'
         mistake: |-
-          Storing a toxic plant sounds surprising on its own. The opening sentences have just explained why it makes sense, so the pika defies no expectation.
-      - text: 'for one,'
+          Becoming edible is one way to be useful, so this can look like a paraphrase. The sentence describes a different use, keeping the hoard from rotting.
+      - text: 'In the meantime,'
         correct: true
-      - text: 'likewise,'
+      - text: 'As a result,'
         mistake: |-
-          This needs an earlier animal or case for the pika to resemble. So far the text has stated only a general principle, which covers the pika too.
+          The breakdown of the toxins can’t be what discourages microbes. It is the intact toxins that protect the hoard, so their loss ends the benefit.
     rationale: |-
-      Translate the abstract opening: a plant that is bad to eat now may be good to store, because its toxins preserve it. The pika mostly avoids fresh alpine avens but stores it, so the pika is one case of that principle. “For one” means “to name one example.”
-      An odd behavior isn’t a contrast if the previous sentences predict it.
+      The avens becomes food only after its toxins break down. The second sentence credits it with another job, repelling microbes, which it does through its “unwholesomeness.” That job can be done only while the toxins remain, during the months of waiting. “In the meantime” points to that interval.
+      With time transitions, ask what conditions the sentence requires and when those conditions hold.
   - id: trn-084
     difficulty: medium
     topic: Hallstatt miners
@@ -400,24 +400,24 @@ questions:
     difficulty: hard
     topic: patent pools
     passage: |-
-      When firms pool patents that are useless apart, licensing them as one bundle tends to lower the total price. When the patents are interchangeable, pooling serves chiefly to let their owners agree on a fee that none of them will undercut. ______ an arrangement ordinarily praised for clearing the way to competition becomes a price-fixing pact under a more respectable name.
+      Regulators look most kindly on a patent pool, in which firms license their inventions jointly, when none of the patents can substitute for another, since owners who were never rivals have no rivalry to suspend. ______ a pool can stifle competition, its members having little incentive to develop the alternatives whose absence won it approval.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'By contrast,'
+      - text: 'Otherwise,'
         mistake: |-
-          The text does distinguish two kinds of pool, but that shift came a sentence earlier. The last sentence is still about pools of interchangeable patents.
-      - text: 'All the same,'
+          Pools of substitute patents can stifle competition, so this sounds right at first. But the pool described was approved for lacking alternatives, so it meets the regulators’ condition.
+      - text: 'After all,'
         mistake: |-
-          “Praised” may suggest a turn toward the pool’s virtues. The main clause calls the pool a price-fixing pact, which agrees with the previous sentence and overcomes nothing.
-      - text: 'Beyond that,'
+          This would explain why regulators favor pools without substitutes. The sentence shows that those very pools can do harm, which is a reason against favoring them.
+      - text: 'That is,'
         mistake: |-
-          Price fixing sounds like a further, graver charge. But agreeing on a fee that nobody will undercut already is price fixing, so no second charge is made.
-      - text: 'In effect,'
+          The first sentence says that such a pool has no rivalry to suspend. The second doesn’t reword that reassurance; it raises a worry about future rivalry.
+      - text: 'Even then,'
         correct: true
     rationale: |-
-      Strip the last sentence to its core: the arrangement becomes a price-fixing pact. The previous sentence says that owners agree on a fee and won’t undercut it, which is the same thing in gentler words. “In effect” introduces a blunt statement of what something amounts to.
-      Find the main verb before judging a relationship, because descriptive phrases can point the other way.
+      Regulators favor pools whose patents have no substitutes. Which kind of pool does the second sentence describe? The “absence” of alternatives “won it approval,” so it is the favored kind, and it can still stifle competition by discouraging new inventions. “Even then” says that a problem persists when a condition is met.
+      After a stated condition, check whether the next sentence falls inside or outside it.
   - id: trn-095
     difficulty: easy
     topic: Rafflesia parasitism
@@ -444,24 +444,24 @@ questions:
     difficulty: hard
     topic: comet ion tails
     passage: |-
-      The direction of a comet’s ion tail, dictated by the solar wind, says little about the comet’s heading. The tail’s kinks register that wind’s gusts, not tremors in the nucleus. Even its occasional severing, catastrophic as it looks, may mark nothing more than a reversal in the wind’s magnetic field. ______ the tail is a remarkably informative gauge of the comet’s surroundings.
+      Unlike a ship’s wake, a comet’s ion tail is indifferent to the direction of travel: the solar wind sweeps it directly away from the Sun, even when doing so puts it ahead of the comet. ______ the tail’s bearing is a compromise, albeit one so lopsided that the comet’s own motion typically accounts for only a few degrees of it.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Even so,'
+      - text: 'In other words,'
         mistake: |-
-          “Says little” and “nothing more” make the tail seem uninformative. But each sentence shows it revealing the solar wind, so the conclusion holds because of those points.
-      - text: 'By contrast,'
+          A lopsided outcome sounds like the wind’s total control restated. But a “compromise” gives the comet’s motion some influence, and the first sentence gave it none.
+      - text: 'Consequently,'
         mistake: |-
-          The comet and its surroundings are contrasted within the earlier sentences. The last one doesn’t depart from them, since they already treat the tail as a record of the wind.
-      - text: 'For instance,'
+          If the tail were wholly indifferent to the comet’s travel, no compromise could result. The second sentence amends the first instead of following from it.
+      - text: 'What is more,'
         mistake: |-
-          This runs from general to particular, and the text moves the opposite way. Direction, kinks, and severing are the instances; the final sentence is the generalization.
-      - text: 'All told,'
+          This adds a point while leaving the previous one intact. The tail can’t both ignore the comet’s motion and owe a few degrees to it.
+      - text: 'Strictly speaking,'
         correct: true
     rationale: |-
-      Three features of the tail are listed: its direction, its kinks, and its severing. Each is phrased negatively, yet each reveals something about the solar wind, which is what surrounds the comet. The last sentence gathers all three into one judgment, and “all told” introduces such a summary.
-      A change from negative to positive wording doesn’t always mean that the idea has changed.
+      The first sentence says that the wind alone sets the tail’s direction. The second says that the direction is a “compromise” in which the comet’s motion plays a tiny part. So the first statement was nearly, but not exactly, true. “Strictly speaking” introduces that kind of fine correction.
+      The gap between “no effect” and “a small effect” is enough to rule out a restatement.
   - id: trn-097
     difficulty: medium
     topic: Jevons paradox

@@ -4,24 +4,24 @@ questions:
     difficulty: hard
     topic: Northwest Coast clam gardens
     passage: |-
-      The Indigenous builders of the Northwest Coast’s clam gardens were not confined to harvesting whatever a shoreline offered: their low rock walls trapped sediment, widening the band of beach in which clams thrive. ______ some gardens rest on what was once bare bedrock, where there had been no beach to widen and no clam bed to harvest.
+      The rock-walled terraces with which Indigenous peoples of the Northwest Coast multiplied their clam harvests rank among the continent’s most enduring works of cultivation. ______ the abundance of those shores earned the region a prominent place in anthropology textbooks, where it long served to demonstrate that elaborate societies could arise on nothing but what nature happened to provide.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Nevertheless,'
+      - text: 'Fittingly,'
         mistake: |-
-          “No beach to widen” sounds like an objection. But making a beach from nothing strengthens the main claim, that builders weren’t limited by what the shoreline offered.
-      - text: 'Indeed,'
+          A place in textbooks sounds like deserved recognition. But the textbooks credited nature alone, overlooking the very achievement that the first sentence praises.
+      - text: 'Ironically,'
         correct: true
-      - text: 'In other words,'
+      - text: 'Indeed,'
         mistake: |-
-          The sentence stays on the same theme, yet it isn’t a rewording. Creating a clam bed on bare rock is a new and larger feat than widening one.
-      - text: 'Meanwhile,'
+          This would confirm that the terraces were great works of cultivation. The textbooks taught the reverse, that the region’s people had prospered without cultivating anything.
+      - text: 'Likewise,'
         mistake: |-
-          This would shift to a separate development occurring at the same time. The bedrock gardens are instead the strongest evidence for the point just made.
+          Ranking highly and earning a prominent place sound like two honors. The first is for cultivating, though, and the second is for supposedly not needing to.
     rationale: |-
-      The main claim is that builders weren’t limited to what a shoreline offered. Widening a beach shows this, and creating one on bare rock shows it even more forcefully. “Indeed” introduces a statement that confirms a point by going further.
-      Negative words don’t always signal contrast. Compare the new sentence with the earlier main claim, not just the nearest phrase.
+      The first sentence says that people cultivated these shores and increased their yield. The second says that the shores’ abundance was used to show what societies can do with no cultivation at all. The fruits of their work became evidence that they had done none, a reversal that “ironically” captures.
+      Read to the end: a sentence that opens like praise may close on a misunderstanding.
 
   - id: trn-102
     difficulty: medium
@@ -73,24 +73,24 @@ questions:
     difficulty: hard
     topic: ballooning spiders
     passage: |-
-      Spiders “balloon” aloft on strands of silk, a feat usually credited to wind. Yet the silk carries a charge, and the atmosphere’s electric field, imperceptible though it is to us, tugs on it whether or not the air is moving. ______ reports of spiders rising in a dead calm, however awkward for the usual account, need not be dismissed as mistaken.
+      Spiders that “balloon” on strands of silk may owe their flights chiefly to the atmosphere’s electric field, traditional appeals to the wind notwithstanding. ______ moving air is not indispensable, as launches in electrified but draftless chambers attest, however little such trials can reveal about which force predominates outdoors.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Even so,'
+      - text: 'What is more,'
         mistake: |-
-          “Imperceptible” and “awkward” create a mood of contrast, but they sit in side remarks. The reports are believable because of the electric pull, not in spite of it.
-      - text: 'Likewise,'
+          “Not indispensable” sounds like a bolder claim being piled on. It is a more modest one: showing that spiders can fly without wind falls short of showing that electricity dominates.
+      - text: 'In other words,'
         mistake: |-
-          Both sentences mention still air, but they aren’t parallel cases. One describes a force, and the other draws a conclusion from that force’s existence.
-      - text: 'Granted,'
+          Saying that wind isn’t strictly necessary differs from saying that electricity does most of the work. The sentence’s ending stresses exactly that gap.
+      - text: 'Consequently,'
         mistake: |-
-          This would admit a point against the writer’s position. Launches in calm air trouble the wind account, but they favor the electrical one that the writer is presenting.
-      - text: 'Hence,'
+          This draws a firm fact from a mere “may.” The writer knows that wind isn’t essential from the chamber trials, not from the guess about what usually happens.
+      - text: 'At the very least,'
         correct: true
     rationale: |-
-      Remove the interruptions and two statements remain: an electric field pulls on silk even without wind, and reports of windless launches needn’t be dismissed. The first is the reason for the second, so “hence” fits.
-      Words such as “though” and “however” inside a sentence don’t tell you how it relates to its neighbor. Compare the main clauses.
+      The first sentence floats a strong claim: electricity may be the main force. The second offers something weaker but certain, that spiders can launch without wind, and admits that this doesn’t settle the stronger claim. “At the very least” retreats from a bold possibility to the minimum that has been shown.
+      When two sentences lean the same way, compare how much each one claims.
 
   - id: trn-105
     difficulty: easy
@@ -142,24 +142,24 @@ questions:
     difficulty: hard
     topic: plain-language government forms
     passage: |-
-      An agency seldom learns that a benefits form is confusing until a year’s errors have been tallied. Plain-language editors are duly summoned, and the revision they produce is often a model of clarity. ______ the applicants who most needed such a form have given up, and few will return to discover that it exists.
+      Error rates flatter any procedure forbidding enough to repel those likeliest to err, a distortion that reformers seldom think to discount in advance. One agency’s scrupulously plain revision of a benefits form, ______ compiled a markedly worse record than the impenetrable original, which few applicants without a lawyer had ventured to complete.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'By then,'
+      - text: 'for example,'
         correct: true
-      - text: 'Thereafter,'
+      - text: 'nevertheless,'
         mistake: |-
-          Time is the right relationship, but this reverses the order. The applicants gave up before the revision appeared, which is why they don’t know that it exists.
-      - text: 'Consequently,'
+          A clearer form with more errors sounds like a surprise. The opening predicts it, though: the old form looked good only because it scared off inexpert applicants.
+      - text: 'admittedly,'
         mistake: |-
-          The confusing form did drive people away, but the previous sentence is about the clear revision. This word would make the improvement the cause of their quitting.
-      - text: 'On the contrary,'
+          A poor record seems like an awkward fact to concede. The writer is criticizing error rates, however, and this misleading record is evidence for that criticism.
+      - text: 'likewise,'
         mistake: |-
-          The mood turns from good news to bad, yet this phrase would deny that the revision is clear. The writer’s complaint is that it comes too late.
+          This needs an earlier case for the agency’s experience to resemble. The first sentence offers only a general rule, and the agency’s two forms fall under it.
     rationale: |-
-      The text follows a slow process: a year of errors, then editors, then a clear form. The applicants “have given up” and don’t know that the new form exists, so they left before it arrived. “By then” marks something already complete when a stage is reached.
-      Events aren’t always told in the order in which they happen. Use verb tenses to rebuild the timeline.
+      Translate the opening: a hard procedure can have a low error rate because people who would make mistakes never try it. The old form was attempted mostly by people with lawyers, so it scored better than the plain one. That is one case of the distortion, so “for example” fits.
+      Put an abstract claim in your own words, then see whether the next sentence acts it out.
 
   - id: trn-108
     difficulty: easy
@@ -188,24 +188,24 @@ questions:
     difficulty: hard
     topic: olm cave adaptations
     passage: |-
-      The olm, a salamander of southeastern Europe’s caves, is routinely called blind, but life in darkness has cost it only one of the two capacities that the word “sight” runs together. ______ the adult’s shrunken, skin-covered eyes have ceased to resolve shapes without ceasing to register light, from which the animal promptly retreats.
+      Darkness has been a less thorough editor of the olm, a European cave salamander, than appearances suggest. The adult’s eyes, though shrunken and sealed beneath skin, have never relinquished their sensitivity to light. The animal’s ghostly pallor, ______ is readily surrendered, giving way to dusky pigment in individuals kept under illumination.
     stem: |-
       Which choice completes the text with the most logical transition?
     choices:
-      - text: 'Specifically,'
+      - text: 'similarly,'
         correct: true
-      - text: 'Nonetheless,'
+      - text: 'by contrast,'
         mistake: |-
-          Shrunken eyes seem to clash with the claim that the olm isn’t simply blind. Read on, though: one ability lost and one kept is exactly what was claimed.
-      - text: 'Moreover,'
+          “Never relinquished” and “readily surrendered” look like opposites. But surrendering pallor means keeping the ability to make pigment, so both sentences describe an ability that has survived.
+      - text: 'consequently,'
         mistake: |-
-          This would make the failure to resolve shapes a further loss. It is the same single loss that the first sentence mentioned without naming.
-      - text: 'Conversely,'
+          Light figures in both sentences, but nothing says that the eyes’ sensitivity causes the skin to darken. They are two separate traits that cave life has spared.
+      - text: 'admittedly,'
         mistake: |-
-          There is an opposition between shapes and light, but it lies within the second sentence. That sentence doesn’t reverse anything in the first.
+          Something “surrendered” sounds like a loss that counts against the opening claim. Regaining color supports that claim, since it shows that darkness hasn’t erased pigment for good.
     rationale: |-
-      The first sentence says that the olm has lost one of two capacities but names neither. The second supplies both: resolving shapes is gone, and registering light remains. “Specifically” introduces the precise version of a general statement.
-      If a sentence leaves you asking “which one?” and the next sentence answers, the relationship is specification, however negative the wording sounds.
+      The opening says that cave life has removed less from the olm than it seems. The eyes look useless but still sense light. The skin looks colorless but can still make pigment. Both are abilities that survive despite appearances, so “similarly” fits.
+      Opposite verbs can make the same point when their objects are opposite too. Keeping an ability and shedding a deficiency are alike.
 
   - id: trn-110
     difficulty: medium
