@@ -63,29 +63,28 @@ questions:
     topic: shape-memory alloys
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Nitinol is a shape-memory alloy with two notable properties.
-      - The shape-memory effect is its return to an earlier form when warmed.
-      - Superelasticity is its ability to spring back from severe bending with no change in temperature.
-      - Nitinol eyeglass frames recover as soon as a twisting force is removed.
-      - Nitinol couplings are chilled, widened, and slipped over aircraft tubing, which they grip on reaching room temperature.
-      - In a popular demonstration with no practical function, a crumpled nitinol wire straightens in hot water.
+      - The alloy nitinol is in its martensite phase below a transition temperature and in its austenite phase above it.
+      - Deformed martensite recovers its shape only when heated into austenite (the shape-memory effect).
+      - Deformed austenite recovers its shape as soon as the force is removed (superelasticity).
+      - An engineer made a nitinol clip, stent, and spring with transition temperatures of 10°C, 30°C, and 60°C, respectively.
+      - She tested them at room temperature (20°C), at body temperature (37°C), and in boiling water.
     stem: |-
-      The student wants to give a specific example of how the shape-memory effect is put to use in a product. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to use a single device to illustrate both the shape-memory effect and superelasticity. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'The shape-memory alloy nitinol is put to use in eyeglass frames, which return to their earlier form after being twisted.'
+      - text: 'The stent displays both of nitinol’s phases: crushed as martensite at room temperature, it springs back to its original shape as austenite at body temperature.'
         mistake: |-
-          This names a product and says “shape-memory,” but the frames recover without being warmed. They rely on superelasticity, the alloy’s other property.
-      - text: 'The shape-memory effect can be seen when a crumpled nitinol wire is placed in hot water and straightens.'
+          Both phases appear, and “springs back” sounds like superelasticity. But the sentence describes just one recovery, brought on by warming, so it illustrates the shape-memory effect alone.
+      - text: 'A single device, the clip, recovers from being bent at room temperature and recovers again when it is bent after being heated to body temperature.'
         mistake: |-
-          The property is the right one, and the example is specific. However, the notes call this a demonstration with no practical function, so it isn’t a product.
-      - text: 'Nitinol, which is used in a variety of products, exhibits the shape-memory effect: it regains an earlier form when warmed.'
+          Two recoveries and some heating suggest two properties. The clip is above its 10°C transition both times, however, so each recovery is a case of superelasticity.
+      - text: 'Superelastic at room temperature, the clip shrugs off a bend that the spring, in the same room, would keep until it was dropped into boiling water.'
         mistake: |-
-          All the goal’s key words are here, but the sentence only defines the effect. “A variety of products” doesn’t give the reader any specific example.
-      - text: 'Widened while cold, a nitinol coupling regains its earlier form as it warms, gripping the aircraft tubing inside it.'
+          Each property is illustrated correctly, but the work is split. The clip shows superelasticity and the spring shows shape memory, whereas the student wants one device for both.
+      - text: 'Squeezed at room temperature, the stent stays narrow until it is brought to body temperature, at which point it reopens and further squeezing leaves no lasting mark.'
         correct: true
     rationale: |-
-      The notes define two properties, and only the shape-memory effect involves warming. Use that to sort the examples: the frames need no heat, while the couplings and the wire do.
-      Of those two, only the coupling is a product that does a job. The right sentence may show an idea without naming it, so match the definition instead of the label.
+      Turn each property into something you could watch. Shape memory: a bend stays until the metal is warmed. Superelasticity: a bend vanishes right away.
+      The stent’s 30°C transition lies between room and body temperature. It “stays narrow” until warmed, which is the first property, and afterward squeezing “leaves no lasting mark,” which is the second. Count the behaviors that a sentence describes, whatever terms it uses.
 
   - id: rhs-004
     difficulty: easy
@@ -120,29 +119,28 @@ questions:
     topic: Zheng He’s fleets
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Zheng He was a Chinese admiral who led seven voyages between 1405 and 1433.
-      - His fleets visited ports in Southeast Asia, India, Arabia, and East Africa.
-      - Many official records of the voyages have been lost.
-      - Ma Huan was an interpreter who sailed on three of the voyages.
-      - He wrote the *Yingya Shenglan*, a book describing the ports’ customs and trade.
-      - It is one of the few surviving eyewitness accounts.
+      - Ma Huan, Gong Zhen, and Fei Xin each sailed with Zheng He’s fleets (1405–1433) and wrote an account of foreign ports.
+      - Historians treat agreement between sources as corroboration only when neither source derives from the other.
+      - Gong’s account closely matches Ma’s, on which it is thought to be largely based.
+      - Fei’s account closely matches, in many passages, a 1349 book by the traveler Wang Dayuan, from which Fei borrowed.
+      - Fei’s account describes East African ports that Ma’s omits.
     stem: |-
-      The student wants to explain the historical value of the *Yingya Shenglan* to an audience that is familiar with Zheng He’s voyages but not with Ma Huan. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to explain why the agreement between two of the voyages’ participants is weaker evidence than it might appear. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Written by Ma Huan, an interpreter with the fleets, the *Yingya Shenglan* offers a rare firsthand view of the ports Zheng He visited.'
+      - text: 'Gong did sail with the fleets, but a reader who finds him seconding what Ma says about a port is probably hearing from the same witness twice.'
         correct: true
-      - text: 'Ma Huan’s *Yingya Shenglan* is one of the few eyewitness accounts of the voyages of Zheng He, a Chinese admiral of the 1400s.'
+      - text: 'Although Fei’s account often agrees with that of his fellow traveler Wang, the agreement is weak evidence, since one borrowed from the other.'
         mistake: |-
-          The book’s value is clear, but the wrong man is introduced. These readers already know Zheng He and are left wondering who Ma Huan was.
-      - text: 'Ma Huan, an interpreter who sailed on three of Zheng He’s seven voyages, was also the author of a book, the *Yingya Shenglan*.'
+          The reasoning is right, but check the dates. Wang’s book appeared in 1349, decades before the fleets sailed, so he wasn’t one of the participants.
+      - text: 'Gong and Ma both participated in the voyages, and their close agreement counts as corroboration provided that neither account derives from the other.'
         mistake: |-
-          This suits the audience by identifying Ma Huan. Yet it says only that he wrote a book, with nothing on its contents or why it matters.
-      - text: 'Because many official records of Zheng He’s voyages have been lost, Ma Huan’s *Yingya Shenglan* is among the few sources that survive.'
+          This names the right pair and the historians’ test but never says that the pair fails it. Readers could come away thinking that the agreement is strong evidence.
+      - text: 'Though Ma might appear well placed to corroborate Fei, another participant, his account is no evidence for what Fei says of East Africa.'
         mistake: |-
-          This explains the book’s value and rightly assumes that readers know Zheng He. But it drops in Ma Huan’s name without saying who he was.
+          Both men took part, and one can’t back up the other here. The reason is that Ma is silent on those ports, so there is no agreement to discount.
     rationale: |-
-      The goal sets three conditions: say why the book matters, identify Ma Huan, and don’t spend words introducing Zheng He.
-      “A rare firsthand view” gives the value, “an interpreter with the fleets” identifies the author, and Zheng He is simply named. When a goal describes an audience, list what those readers do and don’t know, then check each name against your list.
+      Two pairs of books agree, but Wang wrote before the voyages began. That leaves Gong and Ma.
+      Their agreement looks like two eyewitnesses confirming each other. If Gong drew on Ma’s book, though, there is really just one, and “hearing from the same witness twice” says so. Use a goal’s small restrictions, such as “participants,” to pick the right case before judging the explanation.
 
   - id: rhs-006
     difficulty: medium
@@ -333,7 +331,7 @@ questions:
     choices:
       - text: 'The oilbird feeds on fruit, but the black-nest swiftlet feeds on insects.'
         mistake: |-
-          Both birds appear, but “but” sets their diets against each other. That highlights a way in which they are different.
+          Both birds appear, yet the word “but” sets their diets against each other. That highlights a way in which they are different.
       - text: 'One of the few birds that can echolocate, the oilbird makes clicking sounds in dark caves.'
         mistake: |-
           Clicking is the trait that the birds share, but the swiftlet is left out. A similarity needs two things to compare.
@@ -351,29 +349,29 @@ questions:
     topic: Phoenician purple dye
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Phoenician dyers made purple dye from sea snails, including *Bolinus brandaris* and *Hexaplex trunculus*.
-      - *B. brandaris* favors sandy seabeds, and *H. trunculus* is common in rocky shallows.
-      - Dye from *B. brandaris* consists mostly of the reddish-purple compound dibromoindigo.
-      - Dye from *H. trunculus* contains dibromoindigo but often also has a large share of indigo, a blue compound.
-      - Cloth dyed with *H. trunculus* tends to be bluer.
-      - Both dyes resist fading.
+      - Phoenician purple dye came from sea snails, including *Bolinus brandaris* and *Hexaplex trunculus*.
+      - Its pigments include dibromoindigo (reddish purple) and indigo (blue), which is the same molecule without bromine.
+      - Dye from *H. trunculus* generally starts with more indigo than dye from *B. brandaris* does.
+      - In the dyeing vat, the pigments are in their leuco (dissolved) form.
+      - On finished cloth, they are in their insoluble form.
+      - Sunlight strips bromine from the leuco form but has little effect on the insoluble form.
     stem: |-
-      The student wants to specify the difference between the dyes that accounts for their different shades. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to explain how two cloths could come to differ in shade for a reason unrelated to the source of their dye. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'The dyes differ in shade: *B. brandaris* yields a reddish purple, whereas *H. trunculus* tends to yield a bluer one.'
+      - text: 'Even if neither vat ever saw the sun, the cloth dipped in whichever dye had started out poorer in bromine would be the bluer of the two.'
         mistake: |-
-          This clearly contrasts the shades, but the shades are the thing to be explained. The student wants the underlying difference that produces them.
-      - text: 'Although both dyes contain dibromoindigo, the one from *H. trunculus* is often far richer in indigo, which is blue.'
+          No snail is named, so this seems independent of the source. But what a dye starts with is exactly the thing that the notes trace to the species.
+      - text: 'Of two cloths, the one dipped in a vat left open to the sky would be bluer, some of its pigment having lost bromine beforehand.'
         correct: true
-      - text: 'The bluer dye comes from a snail common in rocky shallows, while the redder one comes from a snail that favors sand.'
+      - text: 'Whatever the source of their dye, two finished cloths could differ in their exposure to sunlight, which strips bromine from dibromoindigo’s leuco form.'
         mistake: |-
-          Pairing each shade with a habitat can sound like an explanation. But this is a difference between the snails, and the notes never say that habitat affects color.
-      - text: 'The reddish shade of the dye from *B. brandaris* is due to dibromoindigo, a compound also found in the dye from *H. trunculus*.'
+          Sunlight is the right cause at the wrong stage. Finished cloth holds the insoluble form, which light barely affects, so this difference in exposure wouldn’t change the shade.
+      - text: 'Dye from a single source, *H. trunculus*, can contain pigments of two different shades, depending on whether their molecules include bromine.'
         mistake: |-
-          This explains one shade through chemistry, but it points to the compound that the dyes share. A shared ingredient can’t show why they look different.
+          Holding the species constant is promising, but this describes a mixture within one dye. It offers nothing that would make one cloth turn out unlike another.
     rationale: |-
-      The goal asks for a cause: what is different about the dyes that makes one bluer? The notes point to their ingredients. Both have dibromoindigo, but one also has plenty of blue indigo.
-      The right sentence isolates that difference, even though it opens with a similarity. “Accounts for” means “explains,” so a choice that only describes the outcome falls short.
+      Less bromine means a bluer shade, and the notes give two ways to get there: the species of snail and sunlight. The goal excludes the species.
+      Sunlight works only on the dissolved form, so it must reach the dye in the vat, not on the finished cloth. A vat “left open to the sky” fits. When notes describe a cause, check the conditions under which it operates.
 
   - id: rhs-014
     difficulty: easy
@@ -437,29 +435,30 @@ questions:
     topic: Hammershøi’s interiors
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Danish painter Vilhelm Hammershøi often depicted his Copenhagen apartment as nearly empty.
-      - An art historian is planning a study of these paintings.
-      - She wonders whether Hammershøi left out objects that were really in the rooms.
-      - She also wonders whether he removed objects that he had already painted.
-      - Period photographs record how the rooms were furnished, and she will compare them with the paintings.
-      - Infrared imaging reveals forms beneath a painting’s surface, and she will use it on six canvases.
+      - Vilhelm Hammershøi often painted his Copenhagen apartment as nearly empty.
+      - An art historian is weighing three hypotheses.
+      - The transcription hypothesis holds that the rooms really were that bare.
+      - The selection hypothesis holds that he excluded furnishings from the outset.
+      - The revision hypothesis holds that he painted furnishings and then covered them.
+      - She will consult photographs showing the rooms as they were furnished while he worked.
+      - She will also use infrared imaging, which reveals forms beneath a painting’s surface.
     stem: |-
-      The student wants to describe the method by which the historian will investigate whether Hammershøi revised his compositions while working on them. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to specify a result that would favor the selection hypothesis over both of its rivals. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'To identify objects that Hammershøi chose to leave out, the historian will compare his paintings with period photographs of the rooms.'
+      - text: 'The selection hypothesis would gain support if furnishings that appear in photographs of a room proved to be missing from the finished painting of it.'
         mistake: |-
-          This is a method, but for her other question. Photographs show what was in a room; they can’t show whether something was painted and later covered.
-      - text: 'By studying Hammershøi’s interiors, the historian hopes to determine whether he removed objects that he had already painted.'
+          This result would defeat the idea that the rooms were bare. It wouldn’t defeat revision, since furnishings that were painted over would also be missing from the finished work.
+      - text: 'If infrared imaging found no furnishings beneath a painting’s surface, that would suggest that the composition had been nearly empty from the outset.'
         mistake: |-
-          This picks the right question, and “by studying” sounds like a method. But it names no technique, so it really gives only her aim.
-      - text: 'The historian will use more than one method to investigate how Hammershøi arrived at his nearly empty compositions.'
+          “From the outset” echoes the selection hypothesis, and revision would be ruled out. But a faithful picture of a bare room would give just the same result.
+      - text: 'The historian could choose among the three if a cabinet absent from a finished painting turned up both in a photograph and in an infrared image.'
         mistake: |-
-          The words “method” and “compositions” echo the goal, but the sentence doesn’t describe any method or single out the question of revision.
-      - text: 'The historian will examine six canvases with infrared imaging, looking for objects hidden beneath the visible paint.'
+          This result would single out one hypothesis, but the wrong one. A cabinet lying under the surface was painted and then covered, which is revision.
+      - text: 'The most telling case for early exclusion would be a cabinet that the camera recorded in a room but that left no trace at any depth of the painting of that room.'
         correct: true
     rationale: |-
-      The notes list two questions and two methods without pairing them, so you have to do it. Revising a composition means changing what was already painted.
-      A painted-out object would lie under the surface, where infrared imaging can find it and a photograph of the room can’t. When a goal paraphrases one of the notes, identify that note before comparing the choices.
+      Beating two rivals takes two observations. To rule out transcription, an object must really have been in the room. To rule out revision, it must never have been painted.
+      A cabinet “that the camera recorded” meets the first need, and “no trace at any depth” meets the second. For each proposed result, ask whether either rival would have predicted it too.
 
   - id: rhs-017
     difficulty: easy
@@ -494,29 +493,29 @@ questions:
     topic: Channeled Scablands floods
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Washington State’s Channeled Scablands were carved by ice age floods.
-      - Geologist J Harlen Bretz proposed a flood origin in the 1920s, but many geologists rejected the idea for decades.
-      - Ordinary streams leave ripples a few inches high.
-      - Ripples at West Bar in the Scablands are more than twenty feet high.
-      - Ordinary streams drill potholes a few feet wide.
-      - Some Scablands potholes are more than a hundred feet wide.
+      - Ice age floodwater carved Washington State’s Channeled Scablands.
+      - A nearby canyon exposes about forty stacked beds of flood sediment.
+      - Each bed grades from coarse to fine, as happens whenever a current slows.
+      - The surge interpretation attributes all the beds to pulses within one flood that kept the site submerged throughout.
+      - The separate-floods interpretation attributes each bed to a different flood.
+      - Between two of the beds lies volcanic ash that settled from the air onto exposed ground.
     stem: |-
-      The student wants to make a generalization about the landforms of the Scablands and support it with evidence. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to present evidence against one interpretation while acknowledging that this evidence falls short of establishing the other. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Whereas ordinary streams leave ripples a few inches high, the floods that carved the Scablands left ripples over twenty feet high at West Bar.'
+      - text: 'Forty beds, each recording a slowing current, might seem to establish forty floods, but pulses within one flood could have left the same pattern.'
         mistake: |-
-          The comparison is striking, but it concerns one set of ripples. The sentence supplies evidence without making any claim about the region’s landforms as a group.
-      - text: 'The landforms of the Scablands, from their ripples to their potholes, were carved by floods, as the geologist J Harlen Bretz proposed in the 1920s.'
+          This admits that some evidence falls short. But both interpretations predict the graded beds, so the sentence presents nothing that counts against either one.
+      - text: 'Although the surge interpretation can account for the grading of every bed, it cannot account for ash that settled on exposed ground between two of them.'
         mistake: |-
-          This is a general claim, but listing landforms and naming the person who proposed the idea doesn’t give evidence that it is true.
-      - text: 'With ripples over twenty feet high and potholes over a hundred feet wide, the Scablands display ordinary stream features on an extraordinary scale.'
+          The evidence is right, and “although” introduces a concession. What it concedes is a strength of the surge interpretation; the limits of what the ash proves never come up.
+      - text: 'The ash shows that the water drained away at least once while the beds were accumulating, though not that it did so after each of them.'
         correct: true
-      - text: 'Ordinary streams tend to produce modest landforms, such as ripples a few inches high and potholes a few feet wide, unlike the Scablands floods.'
+      - text: 'The ash is evidence against a flood that kept the site submerged, though it falls short of explaining why each bed grades from coarse to fine.'
         mistake: |-
-          The form is right, a general claim with measurements, but both describe ordinary streams. No evidence about the Scablands’ own landforms is given.
+          “Falls short” matches the goal, but the shortfall named is beside the point. Both sides explain the grading; the open question is whether each bed needed its own flood.
     rationale: |-
-      A generalization states what several cases have in common. Here, both the ripples and the potholes are giant versions of things that normal streams make.
-      The right sentence says so and backs the claim with two measurements from the Scablands. Evidence can come before the claim that it supports, so look for both parts in either order.
+      Ash can’t settle on exposed ground during one unbroken flood, so it counts against the surge interpretation. But the rival view claims a separate flood for every bed, and the ash marks only one break.
+      “At least once” gives the evidence its due, and “not…after each” marks its limit. Disproving one explanation doesn’t automatically prove another, so look at how much the second one claims.
 
   - id: rhs-019
     difficulty: medium
@@ -552,29 +551,29 @@ questions:
     topic: barreleye fish vision
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - *Macropinna microstoma* is a deep-sea fish in the barreleye family.
-      - Its tubular eyes sit inside a transparent shield on its head.
-      - Biologists once believed that the eyes were fixed, pointing upward.
-      - If so, the fish could not have seen food in front of its mouth.
-      - In 2009, Bruce Robison and Kim Reisenbichler of the Monterey Bay Aquarium Research Institute reported observations of living specimens.
-      - They found that the eyes can rotate to point forward.
+      - The barreleye *Macropinna microstoma* is a deep-sea fish whose tubular eyes have a narrow field of view.
+      - An early account held that the eyes point upward to detect silhouetted prey and that they are immobile.
+      - It implied that the fish cannot see the area in front of its mouth.
+      - It was based on netted specimens, whose transparent head shields were usually destroyed.
+      - In 2009, researchers described living specimens with intact shields.
+      - The eyes pointed upward during rest and rotated forward during feeding.
     stem: |-
-      The student wants to introduce the 2009 finding to an audience unfamiliar with *M. microstoma*, conveying how the finding changed biologists’ understanding. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to indicate that the 2009 study upheld one part of the early account while removing a puzzle that the account had created. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'In 2009, biologists reported that *M. microstoma*, a deep-sea fish with a transparent shield on its head, can rotate its tubular eyes forward.'
+      - text: 'Free of the difficulty posed by net-damaged specimens, the 2009 study upheld the early account’s claim that the eyes point upward.'
         mistake: |-
-          This introduces both the fish and the finding. Without the earlier belief, though, newcomers can’t tell that the finding changed anything.
-      - text: 'The tubular eyes of the deep-sea fish *M. microstoma*, once thought to stare only upward, were shown in 2009 to swivel forward too.'
+          One claim is upheld and a difficulty disappears. But damaged specimens were a weakness in the account’s evidence, not a puzzle that the account itself gave rise to.
+      - text: 'The barreleye does keep watch overhead, it turned out in 2009, but with a gaze that can swivel, it need not take its meals blind after all.'
         correct: true
-      - text: 'In 2009, Bruce Robison and Kim Reisenbichler overturned the belief that the eyes of *M. microstoma* are fixed by showing that they rotate inside the shield.'
+      - text: 'By confirming that the barreleye’s eyes can rotate, the 2009 study removed the puzzle of how the fish sees the area in front of its mouth.'
         mistake: |-
-          The change in understanding is clear, but only to insiders. New readers aren’t told what kind of animal this is or what “the shield” means.
-      - text: 'Until 2009, biologists believed that *M. microstoma*, a deep-sea fish in the barreleye family, had eyes that were fixed in an upward position.'
+          The puzzle is solved, and “confirming” sounds like upholding. Rotation contradicts the early account, however, so no part of that account is shown to have survived.
+      - text: 'Just as early biologists supposed, a resting barreleye gazes upward, the 2009 study found, puzzling as that is in a fish with so narrow a view.'
         mistake: |-
-          This identifies the fish and hints that opinion shifted. However, it gives just the old belief and never states what was observed in 2009.
+          This upholds the right claim but leaves the puzzle standing. Without the feeding observations, readers would still wonder how the fish sees what it eats.
     rationale: |-
-      Count the jobs that the sentence must do: identify the animal, state the finding, and show what people believed before.
-      “Deep-sea fish” does the first, “swivel forward” the second, and “once thought to stare only upward” the third. Each other choice manages two. A short phrase can satisfy a requirement, so don’t judge by how much detail a choice devotes to it.
+      Split the early account in two. Upward-pointing eyes were confirmed. Immobile eyes were not, and that claim had created the puzzle of a fish unable to see its own food.
+      “Does keep watch overhead” upholds the first claim, and “need not take its meals blind after all” removes the puzzle. Small words like “does” and “after all” can signal how a finding relates to an older view.
 
   - id: rhs-021
     difficulty: easy
@@ -640,29 +639,29 @@ questions:
     passage: |-
       While researching a topic, a student has taken the following notes:
       - In an oscillating reaction, the concentrations of certain chemicals repeatedly rise and fall.
-      - Many chemists once assumed that such behavior was impossible in a uniform solution.
-      - William Bray reported an oscillating reaction in 1921.
-      - Other chemists attributed his results to dust or bubbles.
-      - Boris Belousov described a different one in the 1950s.
-      - Journals rejected his manuscript.
-      - The Briggs-Rauscher reaction, published in 1973 after oscillations had been accepted, became a popular classroom demonstration.
+      - Skeptics long argued that such reactions were impossible, reasoning from two premises.
+      - First, a reaction cannot pass through equilibrium (its final resting state) and continue beyond it.
+      - Second, any oscillation must pass through equilibrium, as a pendulum does.
+      - They attributed reported oscillations to dust or bubbles.
+      - Boris Belousov’s reaction was eventually shown to oscillate even without such impurities.
+      - Its oscillations occur entirely during its one-way approach to equilibrium.
     stem: |-
-      The student wants to make and support a generalization about the reception of the earliest reports of oscillating reactions. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to pinpoint the faulty premise in the skeptics’ argument while conceding the sound one. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Oscillating reactions were reported long before they were accepted: Bray described one in 1921, and Belousov described another in the 1950s.'
+      - text: 'The skeptics were correct that a reaction cannot continue beyond equilibrium, but they were at fault in attributing reported oscillations to dust or bubbles.'
         mistake: |-
-          The opening hints at a cool reception, but the evidence is just two dates. It shows when the reports appeared, with nothing on how anyone responded.
-      - text: 'When Bray reported an oscillating reaction in 1921, other chemists were doubtful, attributing his results to dust or bubbles.'
+          The concession is right, and the error is real. Blaming dust was how the skeptics dismissed the evidence, though; it wasn’t one of their two premises.
+      - text: 'Sound as their premise about a reaction’s final resting state was, the skeptics reached a faulty conclusion, for Belousov’s reaction does oscillate.'
         mistake: |-
-          This makes a claim about reception and supports it, but for a single report. A generalization has to cover the early reports as a group.
-      - text: 'Oscillating reactions have been warmly received in classrooms, as the popularity of the Briggs-Rauscher demonstration shows.'
+          This grants the sound premise and shows that the conclusion was false. It never states the other premise, so readers can’t tell where the reasoning went wrong.
+      - text: 'The skeptics’ conclusion did follow from their premises, but they erred in assuming that every oscillation must resemble the swing of a pendulum.'
         mistake: |-
-          Here is a generalization with support, but it concerns the period after oscillations were accepted. The goal specifies the earliest reports.
-      - text: 'Chemists were slow to believe in oscillating reactions, explaining away Bray’s results and declining to publish Belousov’s.'
+          The faulty premise is found, but look at what is conceded. Granting that the logic was valid isn’t the same as granting that one of the premises was true.
+      - text: 'The doubters had reason to deny that a mixture can overshoot its end point, but none to assume that it must do so in order to fluctuate along the way.'
         correct: true
     rationale: |-
-      “Reception” means how people responded. Bray’s results were blamed on dust or bubbles and Belousov’s manuscript was rejected, so the common thread is disbelief.
-      “Slow to believe” states the pattern, and the two responses support it. Don’t be won over by a colon or by “as this shows”; check that the evidence is about the same thing as the claim.
+      The notes never say which premise failed, so test each. Belousov’s reaction approaches equilibrium one way, which agrees with the first. It oscillates without passing through equilibrium, which refutes the second.
+      Denying that a mixture can “overshoot its end point” is the sound premise; assuming it “must do so in order to fluctuate” is the faulty one. Keep an argument’s premises separate from its conclusion.
 
   - id: rhs-024
     difficulty: medium

@@ -150,29 +150,29 @@ questions:
     topic: Dujiangyan waterworks
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Dujiangyan is a waterworks built on China’s Min River in the third century BCE.
-      - Its Fish Mouth levee divides the river into inner and outer channels.
-      - The inner channel, which supplies farmland, has the lower bed.
-      - The outer channel, which carries excess water away, is wider.
-      - In the dry season, bed depth directs about 60 percent of the flow into the inner channel.
-      - In the flood season, width directs about 60 percent into the outer channel.
+      - At the Dujiangyan waterworks, the Fish Mouth levee divides China’s Min River into two channels.
+      - The inner channel supplies farmland, which too great a volume of water would flood.
+      - In the dry season, the inner channel’s lower bed draws about 60 percent of the flow.
+      - In the wet season, the outer channel’s greater width draws about 60 percent.
+      - The river’s total flow is several times greater in the wet season.
+      - Downstream, a weir spills water from the inner channel into the outer one.
     stem: |-
-      The student wants to explain why the division of the river’s flow reverses seasonally to an audience already familiar with Dujiangyan’s components. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to explain why the levee alone would not be enough to protect the farmland from flooding. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'The division of the flow at the Fish Mouth reverses seasonally, with the inner channel taking about 60 percent in the dry season and the outer channel doing so in the flood season.'
+      - text: 'The levee does not protect the farmland alone: it is assisted by a weir, which spills water out of the inner channel before it can cause flooding.'
         mistake: |-
-          This suits informed readers and describes the reversal precisely, but describing isn’t explaining. The channels’ depth and width, which cause the change, are left out.
-      - text: 'When the Min runs low, most of it settles into the deeper inner channel, but when it swells, the outer channel’s greater breadth lets that side take the larger share.'
+          This shows that the levee has help and describes the helper. It doesn’t say why help is needed, which is the thing that the student wants explained.
+      - text: 'The fraction of the Min that is sent toward the fields does shrink when the rains come, but by too little to offset the growth of the river itself.'
         correct: true
-      - text: 'At Dujiangyan, an ancient Chinese waterworks, a levee called the Fish Mouth splits a river into a deep channel favored in the dry season and a wide one favored in floods.'
+      - text: 'Because the inner channel has the lower bed, the levee cannot keep most of the river from heading toward the farmland for part of the year.'
         mistake: |-
-          Depth and width do appear, but most of the sentence introduces Dujiangyan and its levee. These readers already know what the site and its parts are.
-      - text: 'Because the inner channel has the lower bed, it receives about 60 percent of the river’s seasonal flow during the dry part of the year.'
+          “Most of the river” sounds dangerous, but that happens in the dry season, when the river is low. The inner channel carries far more water in the wet season.
+      - text: 'Since the Min swells to several times its size, even the wider outer channel must carry far more water in the wet season than in the dry.'
         mistake: |-
-          “Because” signals a real cause, though only for the dry season. Nothing here shows that the shares switch during floods, let alone why they do.
+          The swelling river is half of the explanation, but this follows the wrong channel. Water in the outer channel isn’t what threatens the farmland.
     rationale: |-
-      Explaining a reversal takes a cause for each season, and these readers need no introduction to the site or its parts.
-      The sentence about the Min running low and swelling supplies both causes: depth decides where scarce water goes, and breadth decides where floodwater goes. It never uses the word “season,” so match choices to a goal by their meaning instead of their vocabulary.
+      Distinguish a share from an amount. In the wet season the inner channel’s share drops from about 60 to 40 percent, but the river is several times larger. The farmland’s channel therefore gets more water, not less.
+      A fraction that shrinks “by too little to offset” the river’s growth expresses that. When notes give percentages, ask what total each is a percentage of.
 
   - id: rhs-032
     difficulty: medium
@@ -208,29 +208,30 @@ questions:
     topic: sestina form
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - A sestina’s six main stanzas all use the same six line-ending words.
-      - Words ordered 1-2-3-4-5-6 in one stanza are reordered 6-1-5-2-4-3 in the next.
-      - The interval between repetitions of a word therefore varies from one line to nine lines.
-      - Elizabeth Bishop’s poem “Sestina” follows this pattern.
-      - Its first stanza’s end words are, in order, “house,” “grandmother,” “child,” “stove,” “almanac,” and “tears.”
+      - A sestina’s six-line stanzas all use the same six line-ending words.
+      - Words ordered 1-2-3-4-5-6 in any stanza are reordered 6-1-5-2-4-3 in the next.
+      - The interval between repetitions therefore ranges from one line to nine lines.
+      - Elizabeth Bishop’s “Sestina” follows this pattern.
+      - Its first stanza’s end words are “house,” “grandmother,” “child,” “stove,” “almanac,” and “tears.”
       - Its second stanza’s are “tears,” “house,” “almanac,” “grandmother,” “stove,” and “child.”
+      - Its third stanza’s are “child,” “tears,” “stove,” “house,” “grandmother,” and “almanac.”
     stem: |-
-      The student wants to use a specific example to illustrate how unevenly a sestina’s repetitions are spaced. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to illustrate that one and the same end word can be repeated at both extremes of the form’s range of intervals. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'A sestina’s repetitions are unevenly spaced: a line-ending word may return after an interval of just one line or of as many as nine.'
+      - text: 'The same word, “tears,” ends two of Bishop’s lines in a row and then ends no other until the following stanza is under way.'
         mistake: |-
-          The unevenness is stated clearly, and the numbers feel specific. Still, this is a rule about all sestinas, with no actual poem or word to illustrate it.
-      - text: 'Having closed her first stanza with “tears,” Bishop returns to the word at once, yet “child” must wait from that stanza’s middle until the next one’s end.'
+          One word gets a short wait and a long one, which is very close. But the long wait runs from line 7 to line 14, two short of the nine-line maximum.
+      - text: 'Having ended Bishop’s third line, “child” ends no other until her twelfth, whereupon it also ends her thirteenth.'
         correct: true
-      - text: 'In Bishop’s “Sestina,” for example, the interval between repetitions can be a single line, as when “tears” ends two lines in a row.'
+      - text: 'Bishop’s poem reaches both extremes: “tears” is repeated after an interval of just one line, and “almanac” after an interval of nine.'
         mistake: |-
-          This is a real example, but of just one interval. Readers can’t see that the spacing is uneven unless they have a second, different gap to compare with it.
-      - text: 'Bishop’s “Sestina” illustrates the form’s shifting repetitions, with “house” moving from first position to second and “grandmother” from second to fourth.'
+          Both extremes are here, and the counts are accurate. They belong to two different words, though, and the student wants to follow a single one.
+      - text: 'The word “tears” travels from one extreme to the other, ending the last line of Bishop’s first stanza and the first line of her second.'
         mistake: |-
-          Two words from an actual poem make this tempting. But it illustrates that the words change order, and it draws no contrast between a short wait and a long one.
+          These are extremes of position within a stanza. The two lines are next to each other, so the sentence shows just one interval, the shortest.
     rationale: |-
-      To illustrate uneven spacing, a sentence needs a real case with at least two unequal gaps.
-      In Bishop’s poem, “tears” comes back “at once,” while “child” has to wait a stanza and a half. That contrast shows the unevenness without ever naming it. Test an example by asking whether a reader could work out the intended point from the example alone.
+      The extremes are intervals of one line and nine lines, and a single word must show both.
+      From the third line to the twelfth is nine lines, and from the twelfth to the thirteenth is one, so “child” qualifies. “Tears” has the shortest wait but then only a seven-line one. If a goal refers to a range, find its end points in the notes and check each example against them.
 
   - id: rhs-034
     difficulty: easy
@@ -382,28 +383,29 @@ questions:
     passage: |-
       While researching a topic, a student has taken the following notes:
       - Clocks tick slightly faster at higher elevations, an effect called gravitational time dilation.
-      - Optical atomic clocks can detect this effect but are easily destabilized outside laboratories.
-      - Physicist Emi Arai designed a portable optical clock with vibration-damping supports.
-      - She ran a trial to determine whether it would remain stable after road transport.
-      - In the trial, she compared it with a stationary clock before and after a drive.
-      - Her long-term aim is to use time dilation to survey elevations at remote sites.
+      - Physicist Emi Arai hopes to survey elevations by measuring this effect with a portable optical clock.
+      - Jolts can destabilize such a clock, altering its rate.
+      - She ran a trial to determine whether a long drive would destabilize hers.
+      - She mounted it on vibration-damping supports.
+      - After the drive, she returned it to its original laboratory bench.
+      - Before and after, she checked its rate against a stationary clock.
     stem: |-
-      The student wants to present the immediate aim of Arai’s trial in relation to the broader aim of her work. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to explain how the trial’s design kept the effect that Arai ultimately hopes to measure from being mistaken for a fault in her clock. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'With the broader aim of surveying elevations at remote sites, Arai designed a portable optical clock whose supports are meant to damp vibrations.'
+      - text: 'Since a jolt could alter the clock’s rate and so be mistaken for a change in elevation, Arai mounted the clock on vibration-damping supports.'
         mistake: |-
-          The long-term aim is right, and the supports have a purpose too. But that purpose belongs to the clock’s design; the trial and its aim never appear.
-      - text: 'Aiming to determine whether her clock would remain stable after road transport, Arai ran a trial in which she compared it with a stationary clock.'
+          This has the confusion backward. It guards against a fault being taken for time dilation, while the goal concerns time dilation being taken for a fault.
+      - text: 'Arai, who ultimately hopes to measure time dilation, used a stationary clock as a reference so that any change in her own clock’s rate would show.'
         mistake: |-
-          This links the trial’s aim to the trial’s method. It omits the larger ambition, surveying elevations, that gives Arai a reason to care about transport.
-      - text: 'Arai wanted to know whether her instrument could tolerate a journey, as it must if it is ever to gauge the heights of far-off places.'
+          A reference clock reveals that the rate has changed but not why. A jolt and a new elevation would both show up, so the two could still be confused.
+      - text: 'Arai put the instrument back exactly where it had started, for even a flawless one would have run differently if set down a floor higher or lower.'
         correct: true
-      - text: 'Arai, whose work ultimately aims to survey elevations by means of time dilation, compared her portable clock with a stationary one in a trial.'
+      - text: 'To determine whether the drive had produced a fault in her clock, Arai returned it to its original bench and measured its rate a second time.'
         mistake: |-
-          Both the trial and the broader aim are mentioned, but comparing clocks is what she did. The question she meant to settle, stability after transport, is absent.
+          The crucial step is mentioned, but only as part of the routine. Elevation never comes up, so readers can’t see what using the same bench protected against.
     rationale: |-
-      The notes hold two aims. The trial was meant to show whether the clock stays stable after transport, and the larger project is to measure elevations at remote sites.
-      “Tolerate a journey” restates the first, “gauge the heights of far-off places” restates the second, and “as it must” shows how one serves the other. Don’t let the word “aim” in a choice stand in for the aim itself.
+      The effect that Arai hopes to measure is the change in a clock’s rate with height. In this trial it would be a nuisance: a healthy clock set down at a new height would seem to have been damaged.
+      Returning it to the same bench removes that risk, and the remark about “a flawless one” explains why. With “mistaken for,” check which thing is taken for which.
 
   - id: rhs-040
     difficulty: easy
@@ -469,28 +471,28 @@ questions:
     passage: |-
       While researching a topic, a student has taken the following notes:
       - Artist Do Ho Suh makes full-scale fabric replicas of his former residences.
-      - The replicas can be folded and transported between exhibitions.
-      - *Seoul Home/L.A. Home* (1999) reproduces in silk the traditional Korean house of his youth.
-      - Its title has been extended with the names of later host cities, including New York and Baltimore.
-      - *The Perfect Home II* (2003) reproduces his New York apartment in nylon, including its light switches.
-      - It has been exhibited in Brooklyn, among other places.
+      - *Seoul Home/L.A. Home* (1999) reproduces in silk part of the house where he grew up.
+      - That house was modeled on a nineteenth-century building in a Korean royal palace.
+      - The palace building was designed to resemble a scholar’s private dwelling.
+      - Suh has extended the silk work’s title with the names of cities that later exhibited it.
+      - *The Perfect Home II* (2003) reproduces his New York apartment in nylon.
     stem: |-
-      The student wants to give an example of a work by Suh that serves as a record of both the artist’s history and its own. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to present one of Suh’s works as the continuation of a process that Suh himself did not set in motion. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: '*The Perfect Home II*, which records Suh’s former apartment down to its light switches, has a history of its own, having been exhibited in Brooklyn and elsewhere.'
+      - text: '*The Perfect Home II* continues a process already under way in 1999, when a house in Korea was reproduced at full scale in silk.'
         mistake: |-
-          This work records part of Suh’s life and has traveled. But having a history differs from recording it: nothing in the piece is said to register where it has been.
-      - text: 'A silk piece from 1999 takes its shape from the Korean house where Suh grew up and its lengthening name from the succession of places where it has been shown.'
+          The passive voice hides who made that 1999 work: Suh. The nylon apartment continues something, but it is something that the artist started himself.
+      - text: 'A silk piece from 1999 stands at three removes from the sort of scholar’s dwelling that royal builders once set out to imitate.'
         correct: true
-      - text: '*Seoul Home/L.A. Home*, for example, is a record of its own exhibition history, its title having been extended to include New York and Baltimore.'
+      - text: 'The process of imitation began long before Suh did any sewing: his boyhood house was modeled on a palace building that was itself modeled on a dwelling.'
         mistake: |-
-          The right work is chosen, and its growing title is explained. Readers are never told that it copies Suh’s boyhood house, so the artist’s history is missing.
-      - text: 'Suh’s works are records of his own history, replicating at full scale his former residences, and they can be folded up to travel from one exhibition to the next.'
+          This identifies the right process and shows that it predates Suh’s art. But it stops at the house, so none of his works is presented as the next step.
+      - text: 'Though based on a house that others built, *Seoul Home/L.A. Home* has continued to develop, its title lengthening as it moves from city to city.'
         mistake: |-
-          This describes Suh’s replicas as a group instead of offering one as an example. Being easy to transport also doesn’t make a work a record of its travels.
+          Other people built the house, but the process that continues here is the lengthening of the title. Suh set that in motion when he named and renamed the work.
     rationale: |-
-      The example must be a single work that preserves two pasts, Suh’s and the work’s own.
-      The silk piece does both. Its shape preserves the house of his youth, and its name keeps a running list of the cities that have hosted it. The sentence singles out that work without giving its title, a reminder that an example is specific because it points to one case.
+      Look for something that was happening before Suh took part. The palace building copied a scholar’s dwelling, his family’s house copied the palace building, and his silk work copies the house.
+      “At three removes” means three steps away, so the sentence makes the artwork the latest link in a chain that “royal builders” began. Check both who started a process and what continues it.
 
   - id: rhs-043
     difficulty: easy
@@ -585,29 +587,29 @@ questions:
     topic: limpet teeth
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Limpets are sea snails whose teeth are reinforced with mineral nanofibers.
-      - A 2015 study measured the tooth material’s tensile strength (resistance to breaking when stretched).
-      - Samples were prepared by focused ion beam milling, which cuts with a stream of charged atoms.
-      - Each microscopic sample was milled to be narrowest at its center.
-      - Samples were tested by uniaxial loading (pulling along one direction) until fracture.
-      - Their tensile strength rivaled or exceeded that of spider silk.
+      - Tensile strength is the pulling force per unit area that a material can withstand.
+      - It typically declines as sample size increases, because larger samples contain more flaws.
+      - A 2015 study stretched samples of limpet tooth, which is reinforced with goethite (mineral) nanofibers.
+      - The samples’ tensile strength rivaled or exceeded that of spider silk.
+      - It showed no clear dependence on sample size.
+      - The researchers attributed both results to the nanofibers, whose diameter is below the critical size at which flaws cause weakening.
     stem: |-
-      The student wants to explain how the study’s samples were prepared and tested to an audience unfamiliar with the techniques of materials science. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to present the finding that makes limpet tooth an exception to a general rule, along with its proposed cause, to an audience unfamiliar with materials science. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Samples from the teeth of limpets, a kind of sea snail, were prepared by focused ion beam milling and tested by uniaxial loading until fracture.'
+      - text: 'Limpet tooth proved exceptionally hard to pull apart, rivaling even spider silk, apparently because its mineral threads are too fine for flaws to weaken.'
         mistake: |-
-          Both stages are covered, and a definition makes the sentence seem beginner-friendly. But it defines the animal and leaves the two techniques in unexplained jargon.
-      - text: 'Samples were prepared for testing by focused ion beam milling, a technique in which a stream of charged atoms cuts material into shape.'
+          The language is plain and the cause is right. But being exceptionally strong breaks no rule in the notes; the rule is that strength falls as size grows.
+      - text: 'As a rule, bigger pieces of a material are weaker because they contain more flaws, but limpet tooth turned out to be an exception.'
         mistake: |-
-          A newcomer could follow this account of the preparation. The words “for testing” only mention the second stage, though, without saying how the testing was done.
-      - text: 'Once microscopic samples had been prepared, their tensile strength, or resistance to breaking, was tested by pulling each one along a single direction.'
+          “Because” supplies a cause, but it is the cause of the rule. Why limpet tooth escapes that rule, the thinness of its fibers, is left out.
+      - text: 'The tensile strength of limpet tooth, unlike that of typical materials, is size independent, apparently because its goethite nanofibers are of subcritical diameter.'
         mistake: |-
-          The test is explained in accessible terms, but the first stage is waved past. Saying that samples “had been prepared” doesn’t tell anyone how.
-      - text: 'The research team carved tiny, narrow-waisted slivers of limpet tooth with a jet of charged atoms and then stretched each one until it snapped.'
+          The finding and the cause are both correct. A newcomer, however, would be stopped by “tensile strength,” “goethite nanofibers,” and “subcritical diameter,” none of which is explained.
+      - text: 'Oddly, big slivers of limpet tooth held up about as well as small ones, perhaps because the strands inside are too slender for imperfections to matter.'
         correct: true
     rationale: |-
-      Count the requirements: how the samples were made, how they were tested, and wording that a nonspecialist can follow.
-      Carving slivers “with a jet of charged atoms” is ion beam milling in everyday language, and stretching each “until it snapped” is uniaxial loading to fracture. A choice can contain the words “prepared” and “tested” and still explain only one of the two.
+      The study had two results, so first find the general rule: larger samples are weaker. The result that breaks it is that size made no clear difference.
+      Big slivers holding up “about as well as small ones” reports that, and strands “too slender for imperfections to matter” gives the cause in everyday words. An impressive result isn’t necessarily an exception; an exception needs a rule to violate.
 
   - id: rhs-047
     difficulty: easy

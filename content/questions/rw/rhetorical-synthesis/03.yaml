@@ -118,29 +118,29 @@ questions:
     topic: stick insect egg dispersal
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - The eggs of many stick insects bear a fatty knob called a capitulum.
-      - The seeds of the bloodroot plant bear a fatty attachment called an elaiosome.
-      - Ants carry both the eggs and the seeds into their underground nests.
-      - The ants benefit by eating the capitula and elaiosomes, leaving the rest intact.
-      - Eggs left on the surface are often attacked by parasitic wasps.
-      - Seeds left on the surface are often eaten by rodents.
+      - Ants collect certain stick insect eggs and plant seeds, attracted by the eggs’ fatty capitula and the seeds’ fatty elaiosomes.
+      - The ants carry both away from where they fell and bury them.
+      - An ecologist measured the survival of eggs and seeds under three conditions.
+      - Left where they fell, 20 percent of eggs and 20 percent of seeds survived.
+      - Buried by hand where they fell, 60 percent of eggs and 20 percent of seeds survived.
+      - Collected by ants, 60 percent of each survived.
     stem: |-
-      The student wants to emphasize a similarity in how stick insects and bloodroot plants benefit from their relationships with ants. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to emphasize that the eggs and seeds benefited equally from ants but differed in how much of the ants’ service they required. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Stick insect eggs and bloodroot seeds offer a similar benefit: each bears a fatty structure that ants can eat once back in their nests.'
+      - text: 'Eggs and seeds benefited equally from the ants’ service, reaching 60 percent survival, though the eggs secured it with capitula and the seeds with elaiosomes.'
         mistake: |-
-          “Similar benefit” sounds exactly right, but check who receives it. A meal is what the ants gain, and the goal asks what their partners gain.
-      - text: 'Stick insects benefit when ants carry off their eggs, which, like bloodroot seeds, bear a fatty attachment that the ants consume.'
+          The equal benefit is clear, but the difference lies in what attracts the ants. That says nothing about whether burial alone was enough for either.
+      - text: 'Eggs and seeds fared equally poorly where they fell, but burial, one part of the ants’ service, tripled the survival of the eggs alone.'
         mistake: |-
-          This asserts a benefit for stick insects without saying what it is. The likeness it draws concerns the bait, and no gain for bloodroot is mentioned.
-      - text: 'When it is hauled below ground for the sake of its fatty knob, a stick insect’s egg is removed from the reach of enemies, much as a bloodroot’s seed is.'
+          The difference is the right one. The equality, however, is in how both did without ants; readers never learn that ants helped the seeds at all.
+      - text: 'Ants tripled the odds for eggs and seeds alike, though only the eggs could have done as well by going underground without going anywhere else.'
         correct: true
-      - text: 'Both stick insects and bloodroot plants have relationships with ants, though the eggs are threatened by wasps and the seeds by rodents.'
+      - text: 'Whether they were buried by hand or by ants, the eggs benefited equally, but the seeds required more than burial where they fell.'
         mistake: |-
-          After noting that both deal with ants, this turns to a difference between their enemies. It never says that the ants help with either threat.
+          “Benefited equally” compares two ways of treating the eggs here. The goal asks for an equal benefit to eggs and seeds, and the seeds’ gain is never given.
     rationale: |-
-      No note states what the insect or the plant gains, so you must put two facts together. Eggs and seeds are attacked on the surface, and ants take both underground. The shared benefit is protection.
-      Being “removed from the reach of enemies” expresses that for egg and seed alike. In a two-way relationship, keep track of which partner the goal is asking about.
+      Ants do two things: move and bury. With ants, survival rose from 20 to 60 percent for eggs and seeds alike. Burial without moving gave the eggs that entire gain and the seeds none of it.
+      “Tripled the odds” states the equal benefit, and “going underground without going anywhere else” describes the partial service. When a choice says “equally,” check which two things are being equated.
 
   - id: rhs-056
     difficulty: easy
@@ -235,28 +235,29 @@ questions:
     passage: |-
       While researching a topic, a student has taken the following notes:
       - A merchant ship sank off Uluburun, in present-day Turkey, around 1300 BCE.
-      - Its cargo included both raw materials and finished goods.
-      - Ten tons of copper ingots (slabs meant for remelting) came from Cyprus and were stacked in rows.
-      - Unworked ebony logs came from Africa.
-      - Ceramic oil lamps came from Cyprus and were packed inside large jars.
-      - Gold pendants came from Canaan, on the eastern Mediterranean coast.
+      - Archaeologists regard items used on board as better evidence of a ship’s home port than items carried for trade.
+      - The ship carried ten tons of copper from Cyprus.
+      - Jars from Canaan held resin for trade.
+      - Jars from Cyprus held pottery for trade.
+      - Oil lamps from Cyprus had clean nozzles.
+      - Oil lamps from Canaan had charred nozzles.
     stem: |-
-      The student wants to emphasize a difference in readiness for use between two goods that shared a place of origin. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to draw a conclusion about the ship’s home port and support it by contrasting two finds of the same kind. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Although the copper ingots and the oil lamps shared a place of origin, the former were stacked in rows, whereas the latter were packed in jars.'
+      - text: 'The ship’s home port was probably in Canaan: of the two sets of jars on board, those from Canaan held resin, whereas those from Cyprus held pottery.'
         mistake: |-
-          This picks the right pair and contrasts them. The contrast is in how they were stowed, which doesn’t reveal whether either was ready to use.
-      - text: 'The oil lamps from Cyprus were finished goods, ready for use, whereas the ebony logs on the same ship were still unworked raw material.'
+          The conclusion is reasonable and the finds are of one kind. But both sets of jars held trade goods, so the contrast gives no reason to prefer Canaan.
+      - text: 'Although its ten tons of copper came from Cyprus, the ship probably had a Canaanite home port, since lamps from Canaan were used on board.'
         mistake: |-
-          The difference in readiness is clear, and “the same ship” suggests a common source. The ebony came from Africa, however, and the lamps from Cyprus.
-      - text: 'Cyprus supplied both the ship’s copper, which had yet to be made into anything, and its lamps, which needed only to be filled and lit.'
+          This reaches the right conclusion from relevant evidence. The things contrasted, though, are copper and lamps, and the student wants two finds of the same kind.
+      - text: 'The vessel was probably based in Canaan, whose lamps, unlike their Cypriot counterparts, went to the bottom with soot around their wick holes.'
         correct: true
-      - text: 'Neither the copper ingots nor the ebony logs were ready for use, but the two raw materials differed in origin, coming from Cyprus and Africa.'
+      - text: 'In contrast to the charred lamps from Canaan, those from Cyprus had clean nozzles, suggesting that they had left port as goods for trade.'
         mistake: |-
-          Every term in the goal shows up, but the relationships are swapped. These goods are alike in readiness and different in where they came from.
+          The right finds are contrasted, and a conclusion follows. It is a conclusion about the Cypriot lamps, however; where the ship was based goes unstated.
     rationale: |-
-      Two goods share an origin: the copper and the lamps, each from Cyprus. Now look for the sentence that shows one unfinished and the other finished.
-      “Had yet to be made into anything” and “needed only to be filled and lit” draw that contrast. A difference can be carried by paired descriptions, even in a sentence built on “both” instead of “whereas.”
+      Both jars and lamps came from two places, so decide which pair reveals anything. All the jars held trade goods. Charring, though, shows that the Canaanite lamps had been lit, and items in use point to a home port.
+      The sentence about soot draws that conclusion from that contrast. Evidence can have the requested form and still fail to support the claim attached to it.
 
   - id: rhs-060
     difficulty: easy
@@ -407,29 +408,30 @@ questions:
     topic: tidal bores
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - A tidal bore is a wave that travels up a river at the front of the flood tide.
-      - The flood tide is the phase in which the sea rises.
-      - Bores form where a funnel-shaped estuary (river mouth) has a large tidal range.
-      - Tidal range, the difference between high and low water, peaks during spring tides.
-      - Spring tides occur year-round, shortly after new and full moons.
-      - Britain’s Severn bore is largest during spring tides.
+      - A tidal bore is a wave that travels up an estuary as the tide rises.
+      - Bores are associated with two conditions: a funnel shape and a tidal range (high water minus low water) above about six meters.
+      - A geographer modeled three imaginary estuaries at neap (weakest) and spring (strongest) tides.
+      - The Arlen is funnel-shaped, with ranges of four meters (neap) and nine (spring).
+      - The Brenna is straight-sided, with ranges of seven and ten.
+      - The Calla is funnel-shaped, with ranges of two and four.
+      - Only the Arlen produced a bore, and only at spring tides.
     stem: |-
-      The student wants to introduce the Severn bore, including when it is largest, to an audience unfamiliar with tidal terminology. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to use the geographer’s results to show that neither condition is sufficient by itself to produce a bore. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'As the sea rises, it can send a wave up Britain’s River Severn, and the biggest of these come soon after the moon is new or full.'
+      - text: 'A bore takes more than a narrowing channel, as the Arlen shows at its weakest tides, and more than a great rise of water, as the Brenna shows at any tide.'
         correct: true
-      - text: 'The Severn bore, a wave that travels up a British river at the front of the flood tide, is at its largest during spring tides.'
+      - text: 'Neither condition is sufficient by itself: the Calla produced no bore even at spring tides, and the Arlen produced none at neap tides.'
         mistake: |-
-          This looks like a helpful definition, but it leans on two unexplained terms. A newcomer would probably take “spring tides” to mean tides in springtime.
-      - text: 'Britain’s Severn bore is largest during spring tides, which, despite their name, occur year-round after new and full moons.'
+          The claim is perfect, but both examples are funnels with a four-meter range. They show twice that shape isn’t enough and never test a large range by itself.
+      - text: 'The Brenna, whose range exceeds six meters, produced no bore at either neap or spring tides, so neither was sufficient without a funnel shape.'
         mistake: |-
-          The timing is explained with real care for beginners. Those same beginners are never told what a bore is, so they can’t picture what gets larger.
-      - text: 'The Severn bore is a wave that travels upriver from a funnel-shaped river mouth where the difference between high and low water is large.'
+          “Neither” refers here to the two kinds of tide. Both show that a large range isn’t enough, which leaves open whether a funnel shape alone would be.
+      - text: 'With a funnel shape and a nine-meter range together, the Arlen produced a bore, something the Calla, though similarly shaped, failed to do at any tide.'
         mistake: |-
-          The language is plain and the bore is defined. But “large” here describes the setting that produces the wave; when the wave is biggest goes unsaid.
+          This shows that the two conditions work in combination and that shape alone doesn’t. For all readers can tell, a nine-meter range might be enough without the funnel.
     rationale: |-
-      Three things are required: what the Severn bore is, when it is largest, and no unexplained tidal terms.
-      The correct sentence swaps “flood tide” for the rising sea, “bore” for a wave sent upriver, and “spring tides” for the days after a new or full moon. Inspect definitions closely, since one that uses more jargon leaves a beginner no better off.
+      To show that a condition isn’t sufficient, you need a case that has it but gets no bore. Two conditions call for two such cases.
+      The Arlen at neap tides has the shape without the range, and the Brenna always has the range without the shape. The sentence citing those two covers both. Don’t trust a choice that announces the right claim until you’ve checked what each example tests.
 
   - id: rhs-066
     difficulty: easy
@@ -650,7 +652,7 @@ questions:
     choices:
       - text: 'The halls at L’Anse aux Meadows were occupied briefly, but many in Iceland were used for generations.'
         mistake: |-
-          Both sets of halls are mentioned, but “but” introduces a way in which they differed. The student wants to show how they were alike.
+          Both sets of halls are mentioned, yet the word “but” introduces a way in which they differed. The student wants to show how they were alike.
       - text: 'About 1,000 years ago, Norse sailors built halls of wood and turf at L’Anse aux Meadows in Canada.'
         mistake: |-
           Wood and turf are indeed the shared materials. Since Iceland never comes up, however, a reader can’t know that they are shared.

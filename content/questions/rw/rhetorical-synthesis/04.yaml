@@ -63,30 +63,31 @@ questions:
     topic: Iznik tiles
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Potters in Iznik supplied tiles and vessels to the Ottoman court.
-      - Their wares of about 1500 were painted in cobalt blue on white.
-      - Turquoise was added in the 1520s, and sage green and purple by the 1540s.
-      - A thick red appeared in the 1550s.
-      - Early designs featured tightly coiled, abstract arabesques.
-      - By the 1560s, designs commonly featured identifiable tulips and carnations.
-      - Istanbul’s Rüstem Pasha Mosque (c. 1563) has Iznik tiles with red tulips.
+      - Potters in Iznik, in present-day Turkey, were painting ceramics in cobalt blue by the 1480s.
+      - They added turquoise in the 1520s and red in the 1550s.
+      - Once introduced, each color stayed in use into the 1600s.
+      - Potters did not use every available color on every piece.
+      - A collector owns three undated Iznik dishes.
+      - The vine dish is painted in cobalt blue only.
+      - The rosette dish has cobalt blue and turquoise.
+      - The tulip dish has cobalt blue, turquoise, and red.
     stem: |-
-      The student wants to make a generalization about how both the colors and the designs of Iznik ceramics changed and to support it with evidence. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to use the dishes to illustrate that a piece’s colors can rule out an early date but not a late one. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Over the course of the 1500s, Iznik ceramics changed in both color and design, coming to feature a greater number of hues and more identifiable subjects.'
+      - text: 'Color rules out a date before the 1520s for the rosette dish, and it rules out any date earlier than the 1550s for the later palette of the tulip dish.'
         mistake: |-
-          Both trends are stated, so the generalization is complete. But no particular color, motif, or object is offered as evidence, which leaves the claim unsupported.
-      - text: 'Iznik wares grew more varied in hue and more lifelike: where potters once painted blue arabesques, by the 1560s they were also producing red tulips.'
+          Both examples show color excluding an early date. The other half of the point, that color can’t exclude a late one, gets no illustration.
+      - text: 'The tulip dish cannot predate the 1550s, yet the vine dish, which has nothing that a potter of the 1480s could not have used, may be the younger of the two.'
         correct: true
-      - text: 'The colors in Iznik designs multiplied over time: cobalt blue was joined by turquoise in the 1520s, green and purple by the 1540s, and red in the 1550s.'
+      - text: 'The vine dish could be as early as the 1480s, but the red on the tulip dish was not available until late in the development of Iznik’s colors.'
         mistake: |-
-          The word “designs” appears, and the evidence is plentiful. Yet every detail concerns color; the shift in what the potters depicted goes unmentioned.
-      - text: 'Early Iznik designs featured arabesques colored cobalt blue, whereas tiles in the Rüstem Pasha Mosque, built around 1563, feature red tulips.'
+          “Early” and “late” both appear, but each half concerns the earliest possible date of a dish. Nothing tells readers that the plain blue one could also be late.
+      - text: 'Because cobalt blue stayed in use from the 1480s into the 1600s, its presence on all three dishes rules out neither an early date nor a late one.'
         mistake: |-
-          This contrast would be good evidence about both color and design. It compares early wares with a single building, however, without stating any overall trend.
+          This shows a color failing to exclude a late date, but it fails to exclude an early one too. The contrast that the student wants has disappeared.
     rationale: |-
-      Three things are required: a broad claim about color, a broad claim about design, and evidence.
-      “More varied in hue” covers the growing palette, and “more lifelike” covers the move from abstract coils to real flowers. Blue arabesques and red tulips then illustrate both changes at once. A choice can meet a goal without using its words, so check meanings instead of matching terms.
+      A color can’t appear before it was introduced, so red rules out an early date. But potters kept using old colors and could skip new ones, so a plain blue dish might be from any time.
+      “Cannot predate the 1550s” illustrates the first point. That the vine dish “may be the younger” illustrates the second. For a goal shaped “this but not that,” find an illustration of each half.
 
   - id: rhs-079
     difficulty: easy
@@ -150,29 +151,30 @@ questions:
     topic: Great Stink of London
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - In 1858, sewage in the River Thames caused London’s “Great Stink.”
-      - The city’s existing sewers ran downhill to the river and emptied in central London.
-      - Engineer Joseph Bazalgette built intercepting sewers roughly parallel to the river to catch their flow.
-      - These sloped eastward so that gravity would move the sewage to outfalls beyond the city.
-      - A continuous slope would have left the lowest sewers too deep to discharge.
-      - Steam-powered pumping stations lifted their contents along the route.
+      - Cholera spreads through drinking water contaminated by sewage.
+      - Many officials in mid-1800s London accepted the miasma theory, which blamed the disease on foul odors.
+      - In the late 1840s, they had malodorous waste flushed from neighborhoods into the Thames, a major source of drinking water.
+      - This probably worsened a cholera epidemic.
+      - In 1858, the river’s odor caused the “Great Stink.”
+      - Still guided by the theory, officials approved sewers that carried waste, and its odor, far downstream.
+      - Once the sewers were complete, London’s cholera epidemics ended.
     stem: |-
-      The student wants to describe Bazalgette’s method of moving sewage, including how he dealt with a limitation of that method. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to explain why two measures that shared a rationale had opposite effects on public health. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Bazalgette relied on gravity to move sewage eastward, although a continuous slope would have left the lowest sewers too deep to discharge.'
+      - text: 'Both measures targeted foul odors, but the flushing merely moved the smell to the river, whereas the later sewers carried it far from the city.'
         mistake: |-
-          The method and its limitation are both here. What’s missing is Bazalgette’s response: the sentence raises the problem of depth and never mentions the pumps.
-      - text: 'To deal with sewers that emptied in central London, Bazalgette built intercepting sewers that moved their flow by gravity to outfalls beyond the city.'
+          This sounds like a complete explanation, but it explains by smell, just as the mistaken theory did. Moving an odor has no effect on a disease carried in water.
+      - text: 'Although they shared a rationale in the miasma theory, the flushing probably worsened an epidemic, whereas the later sewers reduced cholera deaths.'
         mistake: |-
-          A problem is dealt with, but it belongs to the old sewers. The goal concerns a limitation of Bazalgette’s own method, namely excessive depth.
-      - text: 'Bazalgette’s method of moving sewage, which dealt with the cause of the Great Stink of 1858, involved both intercepting sewers and steam-powered pumping stations.'
+          The shared rationale and the opposite effects are both stated. What’s missing is the reason for the difference, which is what the student set out to explain.
+      - text: 'Because cholera spreads through water and not through odors, the two measures rested on the same error, though only one of them did harm.'
         mistake: |-
-          Naming the pumps makes this seem complete. It merely lists equipment, however, so readers learn neither that the method had a limitation nor that the pumps answered it.
-      - text: 'Bazalgette let waste run downhill through channels leading out of the city, using steam power to raise it where the descent would have taken it too low.'
+          The true cause of cholera is here, but it is used to show what the measures had in common. Why one did harm and the other good is left unexplained.
+      - text: 'Each project was meant to sweeten the air, but the earlier one happened to steer waste toward Londoners’ cups and the later one happened to steer it away.'
         correct: true
     rationale: |-
-      Separate the method, its weakness, and the fix. Bazalgette moved sewage by gravity; a steady slope would have gone too deep; pumps lifted the flow.
-      The sentence about letting waste run downhill covers all three in fresh words. Notice that the notes contain two problems, the original stink and the depth of the new sewers. Always check which problem the goal means.
+      Both measures aimed to remove smells, but smells don’t cause cholera. Their real effects depended on where the sewage went: into the drinking water the first time and away from it the second.
+      “Sweeten the air” gives the shared rationale, and “Londoners’ cups” supplies the true cause. When notes include a mistaken theory, make sure that the explanation you choose doesn’t depend on it.
 
   - id: rhs-082
     difficulty: easy
@@ -208,30 +210,29 @@ questions:
     topic: quaking aspen clones
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - A quaking aspen clone (genet) consists of genetically identical stems (ramets) that sprout from shared roots.
-      - Individual ramets seldom live beyond 150 years.
-      - A genet can persist for millennia by producing new ramets.
-      - A ramet’s age is determined by counting its annual growth rings.
-      - No original tissue survives to record an old genet’s age.
-      - That age must be inferred from the genet’s area or its accumulated mutations.
-      - Such inferences depend on uncertain rates of spread or mutation.
+      - A quaking aspen clone (genet) consists of stems (ramets) that sprout from shared, outward-spreading roots.
+      - Growth rings reveal a ramet’s age, but genets long outlive their ramets.
+      - The size-based method estimates a genet’s age by dividing its current radius by an assumed rate of spread.
+      - Prolonged drought can hold a genet’s spread below the assumed rate.
+      - Encroaching conifers can kill a genet’s outermost ramets and roots.
+      - Adjacent genets that look alike can be mistakenly mapped as one.
     stem: |-
-      The student wants to emphasize a difference in how confidently the ages of ramets and genets can be known. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to explain how the size-based method could underestimate a genet’s age even when the assumed rate is correct. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Ramets and genets are known to reach very different ages: the former seldom live beyond 150 years, whereas the latter can persist for millennia.'
+      - text: 'A genet held back by centuries of drought will have a small radius for its age and so will be judged younger than it really is.'
         mistake: |-
-          This contrasts the ages themselves. The student is interested in how sure anyone can be of those ages, and the sentence treats both as equally well known.
-      - text: 'A single aspen stem keeps a yearly record that can be read directly, but dating the whole clone means relying on assumptions about how fast it has changed.'
+          This does produce an underestimate. But drought does so by slowing the spread below the assumed rate, and the goal specifies that the rate is correct.
+      - text: 'A clone that has lost its fringes to other trees will be credited with only the years needed to cover the ground it still holds.'
         correct: true
-      - text: 'Whether an old genet’s age is inferred from the area its ramets cover or from its mutations, the result depends on a rate that is uncertain.'
+      - text: 'Even when the assumed rate is correct, the method will misjudge a genet’s age if a similar neighbor is included in the measurement of its size.'
         mistake: |-
-          Uncertainty is front and center, but the comparison is between two ways of dating a genet. How reliably a ramet can be dated never comes up.
-      - text: 'While a ramet’s age is determined from its annual growth rings, a genet’s age can be determined from either its area or its accumulated mutations.'
+          The rate is right and the estimate is wrong, but in which direction? Adding a neighbor enlarges the radius, making the genet seem older than it is.
+      - text: 'Since a genet outlives its ramets, even a correct count of the rings in its oldest stem can greatly underestimate the age of the whole.'
         mistake: |-
-          The right two things are contrasted, but only by technique. With “determined” used for both, nothing signals that one result is less trustworthy than the other.
+          Here is an underestimate that survives correct measurement, but it comes from counting rings. The student is writing about the method based on size.
     rationale: |-
-      Ramets and genets differ in life span, in dating technique, and in how certain the dates are. Only the last difference is wanted.
-      A stem is a ramet and a clone is a genet. A record “read directly” conveys confidence, while “relying on assumptions” conveys doubt. When notes offer several contrasts between the same pair, identify the exact one in the goal before reading the choices.
+      The estimate is radius divided by rate. If the rate is correct, the result can be too low only when the radius is too small for the time spent growing.
+      Conifers cause that by killing the outer edge, so a clone that has “lost its fringes” gets too few years. With several sources of error, work out which input each one affects and in which direction.
 
   - id: rhs-084
     difficulty: medium
@@ -356,30 +357,30 @@ questions:
     topic: Su Song’s clock tower
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - Su Song’s eleventh-century clock tower in Kaifeng, China, was driven by water.
-      - Its wheel was held still until a scoop filled, then advanced by one scoop.
-      - The tower displayed the positions of stars and sounded the time with bells.
-      - Fourteenth-century European tower clocks were driven by falling weights.
-      - Their crown wheel was alternately blocked and released by a swinging bar, advancing tooth by tooth.
-      - Many rang bells, and some had astronomical dials.
-      - No direct link between the designs has been established.
+      - A clock needs a drive (a source of motion) and a regulator (something that sets the motion’s pace).
+      - In Su Song’s eleventh-century clock tower in Kaifeng, China, the weight of water in scoops turned a wheel.
+      - The wheel paused until a steady stream had filled each scoop.
+      - The tower displayed star positions and sounded the time.
+      - In fourteenth-century European tower clocks, a falling weight turned a wheel.
+      - The wheel was alternately blocked and released by a swinging bar.
+      - Many of these clocks only sounded the time.
     stem: |-
-      The student wants to emphasize a similarity in how Su Song’s clock and the European clocks regulated their motion while acknowledging a difference between them. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to emphasize that two functions performed by one element in one design were divided between two elements in the other. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Although one was driven by water and the others by weights, Su Song’s clock and many European clocks similarly sounded the time with bells.'
+      - text: 'Su Song’s tower performed two functions, displaying the stars and sounding the time, whereas many European clocks performed just one of the two.'
         mistake: |-
-          The structure is ideal: a difference conceded, a similarity stressed. But bells are how the clocks announced the time, not how they regulated their motion.
-      - text: 'Although both designs had wheels, Su Song’s clock regulated its motion with scoops of water, while the European clocks used a swinging bar.'
+          Two functions are combined in Kaifeng, but in Europe one of them is simply dropped. The goal needs both to be performed there, by separate parts.
+      - text: 'In the European design, one element, a swinging bar, both blocked and released the wheel, while a second element, a falling weight, turned it.'
         mistake: |-
-          This addresses regulation but reverses the emphasis. The shared feature is brushed aside in the “although” clause, and the main clause stresses how the clocks differed.
-      - text: 'Whether powered by water, as in Kaifeng, or by weights, as in Europe, the machinery kept time by repeatedly halting a wheel and letting it go.'
+          One element does two things, and two elements share the work. All of this happens inside the European clock, though, so no second design is compared.
+      - text: 'In Kaifeng, what pushed the wheel also determined how often it moved, but in Europe, a weight did the pushing and left the timing to a bar.'
         correct: true
-      - text: 'Just as the wheel of Su Song’s clock was held still and then advanced, the crown wheel of a European clock was alternately blocked and released.'
+      - text: 'Whereas the European design divided the work of drive and regulator between a weight and a bar, Su Song’s design used a single element, water, as its drive.'
         mistake: |-
-          This captures the right similarity in the notes’ own words. It presents the clocks as simply alike, however, and the student also wants to acknowledge a difference.
+          The European half is exactly right, and “a single element” seems to finish the job. But water is given only one function; its role in setting the pace is missing.
     rationale: |-
-      The notes never state the similarity outright. Compare the two descriptions of wheels, and you’ll see that each one stopped and started in small steps.
-      “Repeatedly halting a wheel and letting it go” puts that shared principle in the main clause, while the opening concedes the different power sources. Whatever a sentence emphasizes belongs in its main clause; what it merely acknowledges goes in a side clause.
+      The two functions are driving and regulating, and you must work out what did each. Su Song’s water turned the wheel, and its filling of the scoops set the pace. European clocks gave the first job to a weight and the second to a bar.
+      Only the sentence about pushing and timing assigns both jobs in both designs. Sketching a two-by-two grid helps with comparisons like this.
 
   - id: rhs-089
     difficulty: medium
@@ -533,29 +534,30 @@ questions:
     topic: metallic glass
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - In ordinary metals, atoms form a crystal lattice, a regularly repeating arrangement.
-      - Lattices contain dislocations, defects whose movement lets a metal deform permanently.
-      - Metallic glass is an amorphous alloy: it is cooled too quickly for a lattice to form.
-      - Having no dislocations, it has an unusually high elastic limit.
-      - Elastic limit is the amount a material can be deformed and still recover its shape.
-      - Metallic glass is used in some golf clubs and phone hinges.
+      - Ordinary metals are crystalline and contain two kinds of defects: dislocations and grain boundaries.
+      - The movement of dislocations lets a metal deform permanently under modest stress.
+      - It also relieves stress at the tips of cracks, preventing sudden fracture.
+      - Grain boundaries are sites where corrosion often begins.
+      - Metallic glass is noncrystalline and has neither kind of defect.
+      - It is made by cooling molten metal extremely quickly.
+      - Thick pieces are difficult to cool quickly enough.
     stem: |-
-      The student wants to introduce metallic glass to an audience unfamiliar with materials science, relating its structure to its behavior. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to trace both an advantage and a disadvantage of metallic glass to the absence of the same kind of defect. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'Because its atoms lack the orderly pattern found in most metals, metallic glass can be flexed unusually far and still spring back.'
+      - text: 'If metallic glass had them, the very flaws that would make it easier to bend out of shape would also make it less apt to snap in two without warning.'
         correct: true
-      - text: 'Metallic glass, an amorphous alloy, has a structure without dislocations and therefore exhibits an unusually high elastic limit.'
+      - text: 'The absence of defects is a mixed blessing for metallic glass, which offers corrosion few places to begin but has little means of relieving stress at a crack.'
         mistake: |-
-          Structure is linked to behavior, and the opening looks like a definition. But “amorphous,” “dislocations,” and “elastic limit” would each need explaining to these readers.
-      - text: 'Metallic glass, a material used in some golf clubs, is cooled too quickly for its atoms to form a lattice, or regularly repeating arrangement.'
+          An advantage and a disadvantage are both blamed on missing defects, but on different kinds. Corrosion involves grain boundaries, while relief at cracks involves dislocations.
+      - text: 'The same rapid cooling that leaves metallic glass free of grain boundaries, and thus resistant to corrosion, makes thick pieces hard to produce.'
         mistake: |-
-          Newcomers could follow this, and it covers structure. Yet it tells how the material is made and where it’s used without saying how it behaves.
-      - text: 'Used in phone hinges, metallic glass has a high elastic limit, meaning that it can be deformed considerably and still recover its shape.'
+          Both effects share a cause, but that cause is the cooling. The limit on thickness doesn’t result from the absence of grain boundaries or any other defect.
+      - text: 'Lacking dislocations, metallic glass cannot readily deform permanently, although that same absence does allow it to keep its shape under modest stress.'
         mistake: |-
-          The behavior is carefully explained for beginners. The arrangement of the atoms is absent, though, so nothing relates that behavior to the material’s structure.
+          “Cannot” and “although” make this sound like a trade-off. Yet not deforming permanently and keeping its shape are one property described twice, so no separate drawback appears.
     rationale: |-
-      The sentence must describe the structure, connect it to the behavior, and do both in everyday language.
-      Atoms that “lack the orderly pattern” convey the missing lattice, “spring back” conveys the high elastic limit, and “because” joins them. Be wary of a phrase that looks like a definition but swaps one technical term for another. Ask whether a newcomer would understand every word.
+      The notes say what defects do in ordinary metals, so reverse each effect for metallic glass. Without dislocations it resists permanent bending, an advantage, but can fracture suddenly, a disadvantage. Lacking grain boundaries brings only a benefit.
+      The sentence about “the very flaws” ties both dislocation effects to one absence by imagining the flaws restored. When a choice doesn’t name a cause, identify it from the effects.
 
   - id: rhs-095
     difficulty: easy
@@ -591,29 +593,29 @@ questions:
     topic: Glossopteris distribution
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - *Glossopteris* was a seed plant of the Permian period.
-      - Its fossils occur in South America, Africa, India, Australia, and Antarctica.
-      - Its seeds are considered unlikely to have survived an ocean crossing.
-      - *Mesosaurus* was a small Permian reptile of lakes or inland seas and could not have swum an ocean.
-      - Its fossils occur in Brazil and southern Africa.
-      - Geologists cite both distributions as evidence that these landmasses were once joined in the supercontinent Gondwana.
+      - The Permian plant *Glossopteris* grew in cool-temperate climates.
+      - Its seeds are considered unlikely to have survived ocean crossings.
+      - Its fossils occur from tropical India to Antarctica, as well as in Africa, Australia, and South America.
+      - The land-bridge hypothesis held that the continents have never moved but were once linked by land that later sank.
+      - The drift hypothesis held that they were once clustered in the far south and later moved apart.
+      - Seafloor surveys have found no sunken bridges spanning the oceans.
     stem: |-
-      The student wants to make a generalization about what the distribution of fossils can reveal and support it with evidence about *Glossopteris*. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to use evidence about *Glossopteris* to show that one hypothesis explains more than the other does. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'The distribution of *Glossopteris* fossils, which occur from South America to Australia, reveals that several landmasses were once joined in Gondwana.'
+      - text: 'The drift hypothesis explains how *Glossopteris*, whose seeds were unlikely to survive at sea, came to grow on continents that are now oceans apart.'
         mistake: |-
-          The evidence is right and the conclusion is sweeping, but it concerns one plant and one supercontinent. No principle about fossils in general is stated.
-      - text: 'The distribution of fossils can reveal that landmasses were once joined: *Mesosaurus*, which lived in the same period as *Glossopteris*, occurs in both Brazil and Africa.'
+          This is the famous argument, but land bridges would have let the plant spread just as well. Evidence that both hypotheses explain can’t put one ahead.
+      - text: 'Either hypothesis could explain how *Glossopteris* spread, but only drift explains why surveys have found no sunken bridges spanning the oceans.'
         mistake: |-
-          The generalization is sound, and *Glossopteris* is named. Look at whose fossils supply the support, though: the evidence is all about the reptile.
-      - text: 'When fossils of an organism unable to cross oceans are distributed across several continents, they can reveal that those landmasses were once joined.'
+          Drift does come out ahead, and the plant is mentioned. The evidence that decides the matter, however, comes from the seafloor and not from *Glossopteris*.
+      - text: 'Whereas one hypothesis has *Glossopteris* reaching India and Antarctica over land that later sank, the other explains its spread without any such land.'
         mistake: |-
-          This is a well-made general statement, and it happens to fit *Glossopteris*. Since the plant is never brought in, however, the statement has no support.
-      - text: 'Ancient remains can expose vanished geography: lands now oceans apart each preserve *Glossopteris*, whose seeds probably could not have made the trip.'
+          The two explanations are contrasted, and one sounds simpler. But each accounts for the same fact, the plant’s spread, so neither is shown to explain more.
+      - text: 'Lost causeways might have brought *Glossopteris* to both India and Antarctica, but only moving continents could have given it similar weather in each.'
         correct: true
     rationale: |-
-      Look for a claim about fossils as a whole, followed by support drawn from *Glossopteris* in particular.
-      “Ancient remains can expose vanished geography” is the general claim. The plant’s presence on lands its seeds couldn’t have reached by sea backs it up, because those lands must once have touched. Remember that a big conclusion about a single case is still not a generalization.
+      Both hypotheses give the plant a dry route, so its spread favors neither. Look at climate instead. *Glossopteris* needed cool-temperate conditions, yet its fossils lie both in the tropics and in Antarctica.
+      Bridges between fixed continents can’t account for that, but lands once clustered in the south can. The sentence about “similar weather” makes this point. To rank two explanations, find the fact that only one of them handles.
 
   - id: rhs-097
     difficulty: medium

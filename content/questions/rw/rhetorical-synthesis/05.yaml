@@ -6,28 +6,29 @@ questions:
     passage: |-
       While researching a topic, a student has taken the following notes:
       - *Sargassum* is a floating seaweed that forms a belt across the tropical Atlantic.
-      - Its mats are dense, and they decompose in large quantities.
-      - In the open ocean, the mats’ density conceals young turtles from predators.
-      - In coastal shallows, the mats’ density keeps sunlight from reaching seagrass.
-      - In the open ocean, decomposing mats sink and feed deep-sea animals.
-      - In coastal shallows, decomposing mats deplete oxygen, killing fish.
+      - Satellites measure the area of sea surface it covers, though clouds can hide some of that area.
+      - Nets measure its mass in the top five meters of water.
+      - Strong winds temporarily push *Sargassum* a few meters below the surface.
+      - Dying *Sargassum* sinks to the deep seafloor.
+      - During one windy, cloudless week, a team’s satellite figure for a region fell by half.
+      - Its net figure for the region did not change.
     stem: |-
-      The student wants to make a generalization about the effects of *Sargassum* and support it by following a single characteristic across settings. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to reconcile the team’s two results without suggesting that either measurement was inaccurate. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'The effects of *Sargassum* vary across settings: its density conceals turtles in the open ocean, while its decomposition kills fish in coastal shallows.'
+      - text: 'Both measurements may well be accurate, since the area that *Sargassum* covers shrinks whenever the seaweed dies and sinks to the seafloor.'
         mistake: |-
-          The generalization is sound, and two settings appear. But the support switches from density to decomposition, so no single characteristic is followed.
-      - text: 'A single characteristic of *Sargassum*, such as its density, can have beneficial effects in the open ocean and harmful ones in coastal shallows.'
+          Sinking would explain the satellite result, but seaweed on the seafloor is out of the nets’ reach too. Their figure would have fallen, so the results aren’t reconciled.
+      - text: 'The two results can be reconciled: the wind pushed much of the *Sargassum* under, so the satellite gave a false reading that the nets corrected.'
         mistake: |-
-          This echoes the goal and names a characteristic, but it remains a generalization throughout. No actual benefit or harm is given as support.
-      - text: '*Sargassum* can have harmful effects in coastal settings, where its mats both keep sunlight from seagrass and deplete oxygen as they decompose.'
+          Wind is the right cause, but “a false reading” faults the satellite. It measures surface cover, and surface cover really did fall that week.
+      - text: 'Neither result need be doubted, for no clouds hid the surface from the satellite, and the nets sampled a full five meters of water.'
         mistake: |-
-          Here is a supported generalization, but it follows two characteristics in one setting. The student wants one characteristic in more than one setting.
-      - text: 'Whether *Sargassum* helps or harms depends on where it drifts: the thick cover that hides turtles at sea deprives seagrass of light near shore.'
+          This defends each measurement separately. It never explains how one figure could drop by half while the other held steady, so the apparent conflict remains.
+      - text: 'Less of the sea was blanketed by the week’s end, yet its upper waters held no less weed, rough weather having driven much of it just under.'
         correct: true
     rationale: |-
-      The goal has three requirements: a general claim, support for it, and one characteristic traced through different places. “Depends on where it drifts” is the claim. “Thick cover” is the single characteristic, density, shown helping turtles at sea and harming seagrass near shore.
-      List a goal’s requirements and check each one. The right choice may meet them without using the goal’s words.
+      The tools measure different things: cover at the surface and mass in the top five meters. Both are right if seaweed left the surface but stayed near it, which is what wind causes.
+      “Less of the sea was blanketed” accepts the satellite result, “no less weed” accepts the nets’, and rough weather connects them. To reconcile two results, test your explanation against each of them.
 
   - id: rhs-102
     difficulty: medium
@@ -238,29 +239,29 @@ questions:
     topic: mobile money in Kenya
     passage: |-
       While researching a topic, a student has taken the following notes:
-      - M-Pesa, launched in Kenya in 2007, transfers money between mobile phones.
-      - Previously, urban workers sent money to rural relatives by bank transfer or by bus courier.
-      - Bank transfers were secure, but recipients often lived hours from a branch.
-      - Bus couriers reached most villages, but the cash was sometimes stolen en route.
-      - M-Pesa recipients withdraw cash from agents, commonly village shopkeepers.
-      - M-Pesa transfers are secured by a personal code and charged a fee.
+      - An economist compared M-Pesa, a Kenyan mobile money service, with three older ways of sending money to one rural district.
+      - Banks charged a fee, were secure, and paid out only in a distant town.
+      - Bus drivers charged a similar fee, were vulnerable to theft, and delivered to villages.
+      - Traveling friends charged nothing, were vulnerable to theft, and delivered to villages.
+      - M-Pesa charged a similar fee to banks, was secure, and paid out in villages.
+      - Of the four, only banks would handle very large sums.
     stem: |-
-      The student wants to emphasize that M-Pesa had a different advantage over each of the earlier methods, specifying both advantages. Which choice most effectively uses relevant information from the notes to accomplish this goal?
+      The student wants to identify the senders for whom switching to M-Pesa meant a gain with no accompanying loss, specifying the gain. Which choice most effectively uses relevant information from the notes to accomplish this goal?
     choices:
-      - text: 'M-Pesa had advantages over both earlier methods: its transfers were secure, like a bank’s, and could be collected for a fee after moving between phones.'
+      - text: 'Senders who switched from banks gained payouts in their relatives’ own villages, with no loss of security and no real change in fees.'
         mistake: |-
-          The opening promises two advantages, but security is presented as a likeness to banks, and a fee is no benefit. Neither method’s weakness is answered.
-      - text: 'Each earlier method had a different disadvantage: bank branches were often hours from recipients, and cash sent by bus courier was sometimes stolen.'
+          This lists a gain and two things that stayed the same, but it skips the last note. Former bank customers did lose something: the ability to send very large sums.
+      - text: 'For senders who had relied on traveling friends, M-Pesa meant a gain in security with no accompanying loss of delivery to villages.'
         mistake: |-
-          These are the two relevant weaknesses, correctly assigned. But M-Pesa is absent, so the sentence never claims that it overcame either one.
-      - text: 'Money sent by M-Pesa could be picked up closer to home than money sent through a bank, and it was less exposed to theft than money sent by road.'
+          Village delivery wasn’t lost, but free service was. Friends charged nothing and M-Pesa charged a fee, so these senders faced a trade-off that the sentence leaves out.
+      - text: 'People who had been paying to send cash by road found in M-Pesa a safer means that was no worse in any respect the economist examined.'
         correct: true
-      - text: 'Unlike bank transfers, which could require hours of travel, M-Pesa had the advantage of reaching recipients in their villages, as bus couriers did.'
+      - text: 'Switching cost the bus drivers’ customers nothing, since M-Pesa charged about as much as the drivers did and likewise reached the villages.'
         mistake: |-
-          Both earlier methods are named, but M-Pesa beats only the banks here. It merely ties with the couriers, leaving its advantage over them unstated.
+          These are the right senders, and the absence of any loss is explained. But the sentence lists only ties, so their gain, protection from theft, is never specified.
     rationale: |-
-      Pair each old method with its weakness: banks were far away, and bus couriers risked theft. The sentence must show M-Pesa doing better on each count. “Closer to home” gives its edge over banks, and “less exposed to theft” gives its edge over cash sent by road.
-      Sharing a rival’s strength isn’t an advantage over that rival. Check what each comparison actually claims.
+      Compare M-Pesa with each older method on all four features. Bank customers lost the ability to send very large sums, and those who used friends lost free service. The bus drivers’ customers lost nothing and gained security.
+      People “paying to send cash by road” are those customers, and “safer” is their gain. A sentence can be accurate and still omit the fact that disqualifies its example.
 
   - id: rhs-110
     difficulty: medium
