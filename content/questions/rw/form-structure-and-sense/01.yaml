@@ -96,24 +96,24 @@ questions:
     difficulty: hard
     topic: Jantar Mantar observatories
     passage: |-
-      Doubting the accuracy of small brass instruments, the eighteenth-century ruler Jai Singh II had enormous masonry ones built at five observatories in India. At Delhi and Jaipur alike, the shadows the ______ cast sweep across curved scales so large that a patient visitor can watch time pass.
+      The eighteenth-century ruler Jai Singh II had enormous masonry instruments built at five observatories in India. He attributed errors he had found in the tables that astronomers of his day, following long tradition, used to predict the positions of the ______ on devices too small to be finely marked.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'observatory’s giant sundials'
+      - text: 'planets, their compilers having relied'
         mistake: |-
-          “Sundials” is right, but “observatory’s” refers to a single site. “At Delhi and Jaipur alike” shows that the sundials belong to two observatories.
-      - text: 'observatories’ giant sundials’'
+          The added phrase is well formed and gives a reason, but it leaves “He attributed errors” unfinished. The earlier “to predict” belongs with “used,” so it can’t complete “attributed.”
+      - text: 'planets because their compilers had relied'
         mistake: |-
-          The second apostrophe treats “cast” as a thing the sundials own. Here “cast” is a verb: the sundials cast the shadows, and those shadows sweep.
-      - text: 'observatories’ giant sundials'
+          “Because” suits the logic, but you attribute something *to* a cause. This version never completes that verb and offers only a reason for the attributing.
+      - text: 'planets to their compilers’ having relied'
         correct: true
-      - text: 'observatories giant sundials’'
+      - text: 'planets to have come from relying'
         mistake: |-
-          The apostrophe is on the wrong noun. The observatories possess the sundials, while the sundials possess nothing and simply perform the action of casting.
+          This borrows the pattern of “believed the errors to have come.” After “attributed,” though, “to” is a preposition and needs a noun phrase, not an infinitive.
     rationale: |-
-      Restore the missing “that”: “the shadows [that] the sundials cast sweep across curved scales.” Now you can see that “cast” is a verb and “sundials” is its subject, a plain plural.
-      The sundials belong to the observatories at both Delhi and Jaipur, so that noun is plural and possessive: “observatories’.” Decide each noun separately, asking how many there are and whether it owns what follows.
+      Everything from “he had found” through “planets” only identifies the errors. What remains is “He attributed errors…,” which still needs “to” and a cause. That cause must act as a noun, and a possessive plus an “-ing” phrase does: “their compilers’ having relied” on small devices.
+      After a long description, return to the main verb and check that it has everything it requires.
 
   - id: fss-006
     difficulty: medium
@@ -142,24 +142,24 @@ questions:
     difficulty: hard
     topic: hot Jupiter migration
     passage: |-
-      In the decades since 1995, when astronomers announced that they had detected a giant planet circling a sunlike star every four days, the idea that such worlds migrate inward from colder orbits—a possibility that a few theorists had raised earlier but that attracted little notice at the time—______ much of the research on “hot Jupiters.”
+      Not until the mid-1990s, when astronomers detected a giant planet circling a sunlike star every four days, did the idea that such worlds migrate inward from colder orbits shed the obscurity in which it had languished ever since theorists first proposed it and ______ a leading explanation for “hot Jupiters.”
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'has guided'
+      - text: 'become'
         correct: true
-      - text: 'had guided'
+      - text: 'became'
         mistake: |-
-          This echoes “had detected” and “had raised,” which describe events before the 1995 announcement. The guiding comes after that announcement and runs up to today.
-      - text: 'was guiding'
+          “Shed” looks like a past tense for this verb to match, and “proposed” is one. But “shed” is a base form following “did,” and “did the idea became” is ungrammatical.
+      - text: 'had become'
         mistake: |-
-          “At the time” makes a past action tempting, but those words belong to the aside between the dashes. The main clause covers all the decades since 1995.
-      - text: 'would guide'
+          This pairs with “had languished,” inside the clause describing the obscurity. The idea became a leading explanation only on leaving that obscurity, so the verb belongs with “shed.”
+      - text: 'becomes'
         mistake: |-
-          “Would guide” looks ahead from a past moment and could follow “in the decades after 1995.” “Since” does the opposite, looking back from the present.
+          The singular “idea” and the present-tense “migrate” make this tempting. However, the verb shares the helper “did,” which already marks the tense and takes a form with no ending.
     rationale: |-
-      Remove the “when” clause and the aside between the dashes: “In the decades since 1995, the idea…______ much of the research.” “Since 1995” names a period that began in the past and continues now, which calls for the present perfect, “has guided.”
-      Take a verb’s tense from the time signal attached to its own clause. The past-tense verbs in the interruptions follow a different timeline.
+      “Not until” puts the helping verb ahead of the subject. Trim the sentence to its frame: “Not until the mid-1990s did the idea…shed the obscurity…and ______ a leading explanation.” Both actions share “did,” so both take the base form: did *shed* and did *become*.
+      Verbs such as “shed,” “put,” and “set” look the same in the past tense. Check for an earlier helper before matching one.
 
   - id: fss-008
     difficulty: easy
@@ -280,24 +280,24 @@ questions:
     difficulty: hard
     topic: Taq polymerase
     passage: |-
-      Copying DNA by the polymerase chain reaction involves heating samples almost to boiling dozens of times. The enzyme Taq polymerase, first isolated from bacteria that thrive in Yellowstone’s hot springs, has a tolerance for high temperatures so much greater than ______ can be added just once rather than replaced after every cycle.
+      Copying DNA by the polymerase chain reaction involves heating a sample almost to boiling dozens of times. Taq polymerase is suited to the job because the enzymes of its source, a bacterium that was discovered in a Yellowstone hot spring, withstand such treatment far better than ______ the typical microbe’s, few of which would last a single cycle.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'those of earlier laboratory enzymes that they'
+      - text: 'does'
         mistake: |-
-          Both pronouns have been pulled toward nearby plurals. What is compared is a single “tolerance,” and what is added just once is a single enzyme, Taq polymerase.
-      - text: 'that of earlier laboratory enzymes that they'
+          “Does the typical microbe” sounds right, but the apostrophe shows that the microbe isn’t the subject. The subject is its unstated “enzymes,” as “few of which” confirms.
+      - text: 'is'
         mistake: |-
-          The comparison is right, but “they” would point to the earlier enzymes. Those had the lower heat tolerance, so they were the ones that needed replacing.
-      - text: 'those of earlier laboratory enzymes that it'
+          This echoes “Taq polymerase is suited,” but the comparison concerns how well enzymes “withstand” heat. A form of “be” can’t stand in for that verb, and the subject is plural.
+      - text: 'are'
         mistake: |-
-          “It” is right, but “those” would stand for “temperatures.” The sentence measures one tolerance against another, not a tolerance against the earlier enzymes’ temperatures.
-      - text: 'that of earlier laboratory enzymes that it'
+          The number is right, since the microbe’s enzymes are meant. But “are” can repeat only an earlier form of “be,” and the verb being repeated is “withstand.”
+      - text: 'do'
         correct: true
     rationale: |-
-      Two pronouns need checking. The first completes a comparison: Taq polymerase has a tolerance greater than the *tolerance* of earlier enzymes. That noun is singular, so use “that of.” The second names what “can be added just once,” which is Taq polymerase, so use “it.”
-      Replace each pronoun with its noun. The surrounding plurals (“bacteria,” “springs,” “temperatures,” “enzymes”) all fail that test.
+      After “than,” the verb comes before its subject, and two words have been left out. Restore them: these enzymes withstand heat better than the typical microbe’s *enzymes withstand* it. The subject is plural, and the helper that replaces an action verb is “do.”
+      When a possessive stands alone, the verb agrees with the omitted thing owned, not with the owner.
 
   - id: fss-014
     difficulty: easy
@@ -349,24 +349,24 @@ questions:
     difficulty: hard
     topic: Pakistani truck art
     passage: |-
-      The painters who first decorated Pakistan’s freight trucks, and whose successors have since covered everything from teapots to sneakers with the same blazing birds and flowers, had no way of knowing that within a few generations the style that galleries abroad now exhibit so eagerly ______ an emblem of the nation itself.
+      Pakistan’s freight trucks blaze with painted birds and flowers. The style that admirers abroad often take twentieth-century artisans, most of whom worked in roadside shops and had no academic training, ______ much to older traditions of decorating carts and carriages.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'has become'
+      - text: 'invented outright actually owes'
         mistake: |-
-          The style is an emblem today, and “have since covered” and “now exhibit” encourage this tense. But the blank reports what the first painters couldn’t foresee in their own day.
-      - text: 'had become'
+          “Artisans invented” sounds like a subject and verb, but “artisans” is the object of “take.” Admirers can take them *to have* invented a style; “take them invented” is ungrammatical.
+      - text: 'to have invented outright, actually owing'
         mistake: |-
-          This matches the look of “had no way of knowing,” but it places the change before the first painters’ time. The change came generations after them.
-      - text: 'would become'
+          The infinitive correctly completes “take,” but it is still inside the clause describing the style. With “owing” as well, “The style” never gets a main verb.
+      - text: 'to have invented outright actually owes'
         correct: true
-      - text: 'will become'
+      - text: 'had invented outright, actually owing'
         mistake: |-
-          The event did lie in the painters’ future, but “will” points forward from today. After the past-tense “had no way of knowing,” it has to shift to “would.”
+          This reads as though “artisans had invented” were the main clause. The sentence’s subject is “The style,” which is left without a verb, and “take” is left incomplete.
     rationale: |-
-      Strip the sentence to its frame: “The painters…had no way of knowing that within a few generations the style…______ an emblem.” You are standing with the painters in the past and looking ahead. English marks that future-in-the-past with “would become.”
-      “Have since covered” and “now exhibit” are side comments made from the present. They don’t set the time for the blank.
+      Two structures are unfinished at the blank. In the inner one, “take” means “suppose” and needs an infinitive, as in “I took her to be the owner”: admirers take artisans “to have invented” the style. The outer subject, “The style,” then needs its main verb, “owes.”
+      When one clause is nested in another, complete the inner clause first and then the outer one.
 
   - id: fss-017
     difficulty: easy
@@ -510,24 +510,24 @@ questions:
     difficulty: hard
     topic: Amrita Sher-Gil's portraits
     passage: |-
-      Amrita Sher-Gil, whose portraits have become some of India’s best-known paintings, died in 1941 at twenty-eight. By the time the government declared her works national treasures, a status that has kept most of them in the country since the 1970s, the simplified forms and earthy reds that distinguish her style ______ younger artists for three decades.
+      Amrita Sher-Gil had become one of India’s most original painters by the time she died, in 1941, at twenty-eight. More of her portraits would surely have entered foreign collections by now ______ the export of her work, which the government declared a national treasure in the 1970s, not restricted under a law that remains in force.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'have been influencing'
+      - text: 'had'
         mistake: |-
-          “Has kept,” “since the 1970s” and “distinguish” all pull you toward the present. But the three decades end at the government’s declaration, not today.
-      - text: 'had been influencing'
+          “Would have” often pairs with “had,” but that version needs “not *been* restricted.” Without “been,” the export is doing the restricting, and nothing is named for it to restrict.
+      - text: 'were'
         correct: true
-      - text: 'were influencing'
+      - text: 'was'
         mistake: |-
-          This could describe what was happening at the moment of the declaration, but it can’t total up the “three decades” that led to that moment.
-      - text: 'would influence'
+          “Export” is singular, so this seems to agree. But a contrary-to-fact condition that drops “if” must begin with “were,” even when its subject is singular.
+      - text: 'is'
         mistake: |-
-          “Would influence” starts the three decades at the declaration and looks ahead. “By the time” requires a stretch that was already complete at that point.
+          The law does remain in force, which suggests the present tense. The sentence imagines the opposite of that fact, however, and “is” can’t introduce an imagined condition.
     rationale: |-
-      The time frame is set by “By the time the government declared,” a point in the past. The influence ran “for three decades” before that point, from about 1941 to the 1970s. An action that continues up to a past moment takes “had been influencing.”
-      The remarks about the paintings’ status and style are in present tenses because they are still true. Skip them and connect “By the time” directly to the blank.
+      “Would surely have entered” signals an imagined situation, so the blank begins a condition with “if” left out. Skip the “which” clause and restore the usual order: “if the export of her work *were* not restricted.” Such conditions use “were” even with a singular subject.
+      Before choosing a helping verb, find the rest of the verb. Here it is “restricted,” with no “been” in front of it.
 
   - id: fss-024
     difficulty: medium

@@ -372,24 +372,24 @@ questions:
     difficulty: hard
     topic: franchise consistency
     passage: |-
-      A fast-food chain promises the same meal at every location. To a new franchise owner, the criteria by which the head office judges each outlet’s consistency, down to the placement of a pickle, can seem more exacting than ______ by the city’s health inspector to assess a kitchen’s safety.
+      A fast-food chain promises the same meal at every location. It is this predictability, more than any of the flavors on offer, that the criteria by which the head office judges each franchise, down to the placement of a pickle, ______ travelers away from unfamiliar diners.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'those used'
+      - text: 'safeguard and that, analysts say, lures'
         correct: true
-      - text: 'that used'
+      - text: 'safeguards and that, analysts say, lures'
         mistake: |-
-          “Criteria” lacks an “s,” and every noun around it is singular. It is nevertheless the plural of “criterion,” so “that” can’t stand in for it.
-      - text: 'that which is used'
+          Predictability does the luring, but it doesn’t safeguard anything; it is what gets safeguarded. The first verb’s subject is “criteria,” the plural of “criterion.”
+      - text: 'safeguard and that, analysts say, lure'
         mistake: |-
-          The formal phrasing may sound especially correct, but “that” and “is” are both singular, while the noun being replaced, “criteria,” is plural.
-      - text: 'it is when used'
+          Matching verbs look parallel, but these have different subjects. “And that” starts a second clause about “this predictability,” which is singular and needs “lures.”
+      - text: 'safeguards and that, analysts say, lure'
         mistake: |-
-          “It” has no suitable noun to refer to. “Criteria” is plural, and the inspector doesn’t use the placement of a pickle to assess safety.
+          Each verb follows the nearest noun, “pickle” or “analysts.” Both nouns are inside interruptions, and the true subjects, “criteria” and “predictability,” have the opposite numbers.
     rationale: |-
-      The sentence compares the head office’s criteria with the inspector’s criteria, so the pronoun replaces “criteria.” That word is plural (one criterion, two criteria), though “can seem” gives no hint of its number and the nearby nouns are singular. The plural pronoun is “those.”
-      In a comparison, name the repeated noun first, and remember that words such as “criteria” and “phenomena” are plurals.
+      Two “that” clauses follow “It is this predictability.” In the first, predictability is the object: the criteria *safeguard* it. “Criteria” is plural, despite having no final “s.” In the second, predictability is the subject: it *lures* travelers.
+      Clauses joined by “and” needn’t share a subject. Turn each into a short sentence of its own before choosing its verb.
 
   - id: fss-043
     difficulty: easy

@@ -96,24 +96,24 @@ questions:
     difficulty: hard
     topic: sijo structure
     passage: |-
-      By the time a listener arrives at the twist that opens the last line of a sijo—a three-line verse form that flourished in Joseon-era Korea, where singers performed lyrics that they had often learned by ear—the first two lines ______ an expectation and, to all appearances, confirmed it.
+      The sijo, a verse form that flourished in Joseon-era Korea, consists of three lines, the first two of ______ an expectation that the listener has every reason to think will be fulfilled and the last, whose opening syllables typically deliver a twist, devoted to overturning it.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'had raised'
+      - text: 'which raise'
         mistake: |-
-          “By the time” often pairs with “had,” and “had often learned” is close by. But that pairing needs a past reference point, and the listener “arrives” in the present.
-      - text: 'raise'
+          This sounds perfect until you reach the second half. “The last…devoted to overturning it” has no full verb (it would need “is”), so the halves joined by “and” don’t match.
+      - text: 'them raise'
         mistake: |-
-          The present tense matches “arrives,” but read on: the blank is paired with “confirmed.” “Raise an expectation and confirmed it” switches tense in the middle of one thought.
-      - text: 'raised'
+          “The first two of them raise an expectation” could stand as a sentence, so attaching it to “consists of three lines” with only a comma creates a splice.
+      - text: 'which raising'
         mistake: |-
-          This seems to match “flourished,” “performed,” and “confirmed.” The first two belong to the historical aside, though, and a simple past can’t follow “by the time a listener arrives.”
-      - text: 'will have raised'
+          The participle matches “devoted,” but “which” begins a clause that must have a full verb. “The first two of which raising” never gets one.
+      - text: 'them raising'
         correct: true
     rationale: |-
-      Skip the history between the dashes. The frame is “By the time a listener arrives,” so the blank describes something that will be complete at that moment. That calls for “will have raised.”
-      The helpers also carry over to the second verb: the lines will have raised an expectation and will have “confirmed” it. A verb ending in “-ed” isn’t always past tense; it may be sharing an earlier “have.”
+      The main clause ends at “three lines.” Two descriptions follow, joined by “and.” Without its interruption, the second is “the last…devoted to overturning it,” a noun phrase plus a participle. The first must be built the same way: “the first two of them raising an expectation.”
+      When the blank is in the first half of a pair, let the second half determine its form.
 
   - id: fss-056
     difficulty: easy
@@ -142,24 +142,24 @@ questions:
     difficulty: hard
     topic: desire paths
     passage: |-
-      A desire path is the bare track that forms where pedestrians repeatedly cut across a lawn. Worn down, semester after semester, by the feet of hurrying students, and persuaded at last, after every fence and reseeding has failed, that further resistance is pointless, ______
+      A campus’s sidewalks show where its designers expected people to go. Worn into the turf by a student body with no patience for a right angle, and quick to reappear whenever a groundskeeper reseeds the lawn, ______
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'the grass along such routes is often replaced with pavement by campus groundskeepers.'
+      - text: 'the bare tracks that planners call desire paths and that show where people really go.'
         mistake: |-
-          Grass certainly gets “worn down,” so this fits the opening words. But the same subject must also be “persuaded” that resistance is pointless, and grass can’t be.
-      - text: 'campus groundskeepers’ opposition to paving such routes often gives way.'
+          The tracks are just what the opening describes, so this passes the usual modifier test. But “call” and “show” both sit in “that” clauses, leaving no main verb.
+      - text: 'desire paths’ persistence shows planners where people on campus really want to go.'
         mistake: |-
-          The groundskeepers seem to follow the comma, but they are only a possessive. The subject is “opposition,” which might be worn down but can’t be persuaded of anything.
-      - text: 'such routes often end up being paved by those who tend campus lawns.'
+          The paths seem to follow the comma, but only as a possessive. The subject is “persistence,” a quality that can’t be worn into turf or erased by reseeding.
+      - text: 'lies the hurried walker’s revisions of that design, the tracks known as desire paths.'
         mistake: |-
-          Paths are worn by students’ feet, which makes “routes” sound natural. The people who come to see that resistance is pointless, however, are buried in a “by” phrase.
-      - text: 'those who tend campus lawns often end up covering such routes with pavement.'
+          The subject can follow the verb here, but the two must still agree. “Walker’s” is only a possessive, and the plural “revisions” can’t take “lies.”
+      - text: 'lie the hurried walker’s revisions of that design, the tracks known as desire paths.'
         correct: true
     rationale: |-
-      The opening contains two descriptions joined by “and”: “worn down” and “persuaded…that further resistance is pointless.” One subject has to fit both.
-      Only people can be persuaded, so “worn down” must mean exhausted, and the subject is “those who tend campus lawns.” Read an introductory modifier all the way to its end before deciding what it describes, because its first words can mislead you.
+      The opening describes the paths, so they must be the subject, and that subject needs a main verb. A subject may come after its verb, as in “Hidden in the grass lie two coins.” Here the usual order would be “The hurried walker’s revisions…lie worn into the turf,” and the plural “revisions” takes “lie.”
+      Finding the right noun after a modifier isn’t enough. Confirm that the result is a complete sentence.
 
   - id: fss-058
     difficulty: medium
@@ -395,24 +395,24 @@ questions:
     difficulty: hard
     topic: dub studio mixing
     passage: |-
-      To the Kingston crowds who first danced to King Tubby’s dub mixes in the early 1970s, the notion that his way of stripping out vocals and drenching drums in echo—an approach that producers worldwide have since adopted and that remains a staple of electronic music—______ the young engineer himself by decades might well have seemed far-fetched.
+      In the early 1970s, Kingston engineer King Tubby helped create dub by treating the mixing board as an instrument. ______ the vocals from a recording and let the drums dissolve into echo, a procedure that he refined and that producers worldwide have since adopted, and the bass line listeners once took for accompaniment becomes the song.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'would outlive'
+      - text: 'Strip'
         correct: true
-      - text: 'has outlived'
+      - text: 'If you strip'
         mistake: |-
-          This is true today and matches “have since adopted.” But the blank states a notion as it would have struck people in the 1970s, when the outliving hadn’t happened yet.
-      - text: 'had outlived'
+          The meaning is conditional, but an “if” clause attaches directly to its main clause. Here “and” comes before “the bass line…becomes,” so the first part must stand on its own.
+      - text: 'To strip'
         mistake: |-
-          A past setting often invites “had,” but it would place the outliving before those early dances, at a time when the young engineer was alive and working.
-      - text: 'outlives'
+          “To strip…and let” could be a subject or express a purpose. But no verb arrives for that subject, and a purpose phrase can’t be joined to a clause by “and.”
+      - text: 'Having stripped'
         mistake: |-
-          The present tense echoes “remains,” which belongs to the writer’s aside. Outside the dashes, the viewpoint is that of past crowds looking toward their future.
+          This seems to lead to a statement about King Tubby, but none comes. The phrase is left dangling, with “and” linking it to a complete clause about the bass line.
     rationale: |-
-      Remove the aside and find the frame: to crowds in the early 1970s, “the notion that his way…______ the young engineer himself by decades might well have seemed far-fetched.”
-      The notion concerns what was still to come for those crowds. English expresses the future as seen from the past with “would.” Choose a tense from the viewpoint of the clause that it sits in, even when you know how things turned out.
+      The sentence ends with “and” plus a complete clause: “the bass line…becomes the song.” What precedes that “and” must be a complete clause too. A command qualifies, since its subject is an understood “you”: “Strip the vocals…and let the drums dissolve.”
+      A command followed by “and” can express a condition, as in “Press the switch, and the light comes on.” Check how the clauses are joined before choosing an opening.
 
   - id: fss-069
     difficulty: easy
@@ -556,21 +556,21 @@ questions:
     difficulty: hard
     topic: Aztec chinampas
     passage: |-
-      Aztec farmers built chinampas, narrow plots raised above the shallow lakes of the Valley of Mexico, by layering mud and decaying plants. Because the surrounding canals kept these plots moist enough to bear several crops a year, the harvests of many a ______ on the valley’s slopes.
+      Chinampas, raised plots of the kind that Aztec farmers built in the shallow lakes of the Valley of Mexico, are still cultivated today. Whereas the surrounding ______ support stretches across nearly the whole year, thanks to the canals that keep the soil moist.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'families’ chinampas surpassed those of far larger fields'
+      - text: 'slopes may last little longer than the summer rains, the growing season these plots'
         mistake: |-
-          “Many” suggests a plural, and several families are meant. But the expression “many a” always takes a singular noun, as in “many a time.”
-      - text: 'family’s chinampas surpassed those of far larger fields'
+          “The surrounding slopes may last” looks like an ordinary subject and verb, but it says that the hills themselves vanish after the rains. Their growing season is what ends.
+      - text: 'slopes’ may last little longer than the summer rains, the growing season these plots'
         correct: true
-      - text: 'family’s chinampas’ surpassed those of far larger fields’'
+      - text: 'slopes’ may last little longer than the summer rains, the growing season these plots’'
         mistake: |-
-          The harvests do belong to the chinampas and the fields, but “of” already shows that in both places. Adding apostrophes marks the same possession twice.
-      - text: 'families chinampas surpassed those of far larger fields'
+          The first possessive is right, and “these plots’ support” sounds natural. But “support” is a verb here; treating it as a noun leaves “the growing season” unconnected to the sentence.
+      - text: 'slopes may last little longer than the summer rains, the growing season these plots’'
         mistake: |-
-          The last two nouns rightly have no apostrophes, but the first needs one because the family owns the chinampas. After “many a,” it must also be singular.
+          The apostrophe is on the wrong noun. The slopes possess a growing season, named later in the sentence, while the plots simply perform the action of supporting one.
     rationale: |-
-      “Many a” is plural in meaning but is followed by a singular noun, so the owner of the plots is written “family’s.”
-      The comparison is between “the harvests of” the chinampas and “those of” the fields. Since “of” does the work of possession both times, “chinampas” and “fields” are plain plurals. Show ownership with “of” or with an apostrophe, and check each noun separately.
+      The sentence contrasts two growing seasons but names that noun only the second time. Fill it in earlier: “the surrounding slopes’ *growing season* may last little longer than the summer rains.” Then restore a dropped “that”: “the growing season *that* these plots support stretches across nearly the whole year.” “Plots” is a subject and takes no apostrophe.
+      A possessive can stand alone even before the thing owned has been mentioned.

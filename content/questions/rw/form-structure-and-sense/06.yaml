@@ -4,24 +4,24 @@ questions:
     difficulty: medium
     topic: Haida formline design
     passage: |-
-      Swelling, tapering bands known as formlines outline the ravens and whales in Haida art. The name is fairly recent: Haida carvers and painters, whose descendants continue the tradition today, ______ such lines for centuries by the time art historian Bill Holm analyzed them in a 1965 book.
+      Swelling, tapering bands outline the ravens and whales in Haida art. In the decades since art historian Bill Holm, who had examined hundreds of Northwest Coast works, called these bands “formlines” in a 1965 book, the term that he chose for a tradition that was already centuries old ______ standard among scholars and carvers alike.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'had been using'
+      - text: 'has become'
         correct: true
-      - text: 'have been using'
+      - text: 'had become'
         mistake: |-
-          “Today” and “for centuries” suggest action reaching the present. But “by the time” measures those centuries up to a past event, Holm’s 1965 analysis.
-      - text: 'are using'
+          This echoes “had examined,” which describes Holm’s research before 1965. The term caught on after his book appeared, in a period that reaches the present.
+      - text: 'was becoming'
         mistake: |-
-          This matches “continue,” the verb in the side remark about descendants. The main clause describes what artists did before a book appeared in 1965.
-      - text: 'will have been using'
+          The nearby “chose” and “was” pull you toward the past, but they only describe the term. The main clause covers all the decades from 1965 until now.
+      - text: 'would become'
         mistake: |-
-          This form often goes with “by the time,” but only when the endpoint lies ahead. “Analyzed” puts the endpoint in the past.
+          This looks ahead from a past moment and could follow “in the decades after.” “Since” does the opposite, looking back on those decades from the present.
     rationale: |-
-      The deciding clue comes after the blank: “by the time…Bill Holm analyzed them.” The artists’ use of formlines stretches over centuries leading up to that past moment, which calls for “had been using.”
-      Present-tense verbs in nearby clauses have their own time frames. Find the time marker that belongs to the verb you are choosing.
+      Trim the sentence to its frame: “In the decades since…Bill Holm…called these bands ‘formlines,’ the term…______ standard.” “Since” marks a period that began in the past and continues now, which calls for the present perfect, “has become.”
+      Past-tense verbs in describing clauses have their own time frames. Find the time marker that belongs to the verb you are choosing.
 
   - id: fss-127
     difficulty: hard
@@ -326,24 +326,24 @@ questions:
     difficulty: hard
     topic: piezoelectric sensors
     passage: |-
-      Seldom will the criteria by which an engineer judges a piezoelectric sensor bound for a jet engine, where the crystal must convert pressure into voltage despite intense heat, be identical to ______ a guitar maker applies in selecting a similar device for an acoustic instrument.
+      Piezoelectric materials turn mechanical strain into voltage. So reliably ______ bending strips of these materials, some of them thinner than the pages of a book, even slightly out of shape produce measurable signals that engineers use the strips as sensors in devices ranging from guitar pickups to bridge monitors.
     stem: |-
       Which choice completes the text so that it conforms to the conventions of Standard English?
     choices:
-      - text: 'that which'
+      - text: 'do'
         mistake: |-
-          This has a formal ring and works if “criteria” is singular. But “criteria” is the plural of “criterion,” so a singular pronoun can’t replace it.
-      - text: 'the one that'
+          “Bending strips” looks like a plural subject, meaning strips that bend. But the phrase continues after the interruption: “bending strips…even slightly out of shape” names a single action.
+      - text: 'are'
         mistake: |-
-          “The one” seems to stand for a sensor or a crystal. The sentence compares standards of judgment, though, and the guitar maker applies those in selecting the device.
-      - text: 'those that'
+          “Are bending” sounds like a familiar verb, but “bending” begins the subject here. The helper has to combine with “produce,” and “are produce” is ungrammatical.
+      - text: 'does'
         correct: true
-      - text: 'them that'
+      - text: 'has'
         mistake: |-
-          The number is right, but “them” points back to the engineer’s own criteria and can’t be narrowed by a “that” clause to name a different set.
+          The singular is right, because the subject is the act of bending. “Has” would need “produced,” however, and the sentence supplies the base form “produce.”
     rationale: |-
-      Reduce the sentence to its comparison: “Seldom will the criteria…be identical to ______ a guitar maker applies.” The pronoun replaces “criteria,” not any of the singular nouns in between. “Criteria” is plural, so “those” is correct.
-      The verb “will be” gives no hint of number, so you have to know the noun: “criteria,” “phenomena,” and “bacteria” are all plurals.
+      “So reliably” moves the helping verb ahead of its subject. Skip the interruption and restore the usual order: “Bending strips of these materials even slightly out of shape *does* produce measurable signals.” The subject is the act of bending, which is singular; “strips” is only what gets bent.
+      An “-ing” word before a plural noun may describe that noun or act on it. Read the whole phrase to find out which.
 
   - id: fss-141
     difficulty: medium
