@@ -74,24 +74,24 @@ questions:
     difficulty: hard
     topic: ferrofluids explained
     passage: |-
-      The magnetic particles suspended in a ferrofluid attract one another and, if untreated, gather into clumps that settle out of the liquid. Coating the particles with a surfactant does not abolish this tendency, and even carefully prepared fluids can eventually succumb to it. That ferrofluids nonetheless function for years inside loudspeakers attests to how far such coatings ______ the problem.
+      A pool of ferrofluid bristles with evenly spaced spikes when a strong magnetic field is applied and lies flat again when it is withdrawn. Onlookers often suppose that the liquid is tracing some hidden lattice of force. Yet a perfectly uniform field raises the same array, at intervals set by the liquid’s density and surface tension. Indispensable though the field is, then, it need not in any way ______ the pattern.
     stem: |-
       Which choice completes the text with the most logical and precise word or phrase?
     choices:
       - text: 'precipitate'
         mistake: |-
-          Particles that settle out of a liquid are said to precipitate, but to precipitate a problem is to bring it on. Clumping already occurs without any coating.
-      - text: 'exacerbate'
+          To precipitate is to trigger. The liquid sets the spacing, but the spikes appear only when the field is applied, so triggering them is something the field must do.
+      - text: 'belie'
         mistake: |-
-          To exacerbate is to make worse. The coatings are admittedly imperfect, but “nonetheless” turns to their success, and years of service can’t be evidence of added harm.
-      - text: 'mitigate'
+          To belie is to give a false impression of. Onlookers are misled, but they assume that field and pattern match, so the correction has to deny a likeness, not a mismatch.
+      - text: 'prefigure'
         correct: true
-      - text: 'delineate'
+      - text: 'perpetuate'
         mistake: |-
-          To delineate is to describe or outline precisely. Scientists might do that to a problem, but outlining the clumping wouldn’t keep a fluid working inside a loudspeaker.
+          To perpetuate is to keep something going. The pool lies flat once the field is withdrawn, so the pattern does depend on the field in order to last.
     rationale: |-
-      Put two facts together. Coatings don’t abolish clumping, yet coated particles keep working for years. The coatings must therefore make the problem less severe without ending it, which is what “mitigate” means.
-      A concession followed by “nonetheless” sets limits on both sides of the blank. Look for a word that falls between total success and failure.
+      The field both starts the spikes and keeps them standing, so the blank denies something else. Onlookers think that the pattern already exists in the field as a “hidden lattice.” A uniform field has no such lattice, so the field need not prefigure the pattern, or show its form in advance.
+      When a conclusion denies something, match it to the mistaken belief and leave the conceded facts standing.
 
   - id: wic-005
     difficulty: easy
@@ -266,24 +266,24 @@ questions:
     difficulty: hard
     topic: Foucault pendulum
     passage: |-
-      By 1851, when Léon Foucault suspended a pendulum in the Panthéon in Paris and let spectators watch its plane of swing slowly turn, the rotation of Earth had no serious scientific opponents. The demonstration’s fame, then, can scarcely rest on its having altered expert opinion. Foucault’s achievement was rather to ______, by means wholly independent of the sky, what astronomers had inferred from the heavens.
+      Léon Foucault’s pendulum, whose slowly turning swing drew crowds to the Panthéon in 1851, is justly celebrated, historian Ewa Lindqvist maintains, but often for the wrong reason. She disputes neither the soundness of the demonstration nor its power to make Earth’s rotation vivid to the untrained. Accounts that treat its importance as chiefly ______, however, are obliged to people the academies of the day with holdouts of a kind that had died out generations earlier.
     stem: |-
       Which choice completes the text with the most logical and precise word or phrase?
     choices:
-      - text: 'presage'
+      - text: 'didactic'
         mistake: |-
-          To presage is to signal something before it happens. That reverses the order of events: astronomers had reached their conclusion well before the pendulum was hung.
-      - text: 'corroborate'
+          Didactic means intended to teach. That is close to what Lindqvist herself values in the pendulum, and teaching a crowd wouldn’t require any holdouts among the experts.
+      - text: 'probative'
         correct: true
-      - text: 'postulate'
+      - text: 'emblematic'
         mistake: |-
-          To postulate is to assume something without proof as a starting point. Foucault put visible evidence on display, and assuming an already accepted idea would be no achievement.
-      - text: 'controvert'
+          Emblematic means symbolic. The pendulum did become a famous symbol, but it could stand for an accepted truth even if no scholar remained to be convinced.
+      - text: 'conjectural'
         mistake: |-
-          To controvert is to dispute. “Rather” and “independent” may suggest a break with the astronomers, but only Foucault’s method differed; his result showed the same rotation.
+          Conjectural means based on guesswork. The holdouts are imaginary, but the blank gives a reason for celebrating the pendulum, and its admirers don’t regard its importance as a guess.
     rationale: |-
-      Experts already accepted that Earth rotates, and the pendulum didn’t change their minds. What it added was a separate line of evidence for the same conclusion. To support a claim with independent evidence is to corroborate it.
-      When an interruption follows the blank, skip over it to find the verb’s object, then reread the interruption for clues.
+      The blank names the “wrong reason” for celebrating the pendulum. Accounts that give this reason must invent “holdouts,” experts who still denied that Earth rotates. Doubters are needed only if the pendulum mattered mainly for proving the point. Probative means serving as proof.
+      When a writer says that a view forces you to assume something false, ask which view would need that assumption.
 
   - id: wic-013
     difficulty: easy
@@ -452,24 +452,24 @@ questions:
     difficulty: hard
     topic: chocolate tempering
     passage: |-
-      Confectioner Inés Figueroa’s method of tempering chocolate is often hailed as unprecedented, a description that she rejects. Yet one would search the manuals of her trade for it in vain. Adherents of one school would recognize her use of seed crystals, and those of another her work on the marble slab, though each would find the remainder foreign. The method is best understood as ______ established practices.
+      The pale film known as bloom can appear within days on badly tempered chocolate. Given a year or two, it may appear on the best, since even the crystals that tempering produces are not perfectly stable. Confectioner Inés Figueroa is in no hurry to acquaint her apprentices with the second fact. Those who have it at their disposal, she finds, work exactly as before but grow forgetful of the calendar, invoking it to ______ the failures of the previous week.
     stem: |-
       Which choice completes the text with the most logical and precise word or phrase?
     choices:
-      - text: 'a repudiation of'
+      - text: 'excoriate'
         mistake: |-
-          A repudiation is a rejection. What Figueroa rejects is the label “unprecedented”; she keeps using established techniques, which is why other confectioners recognize them.
-      - text: 'an antecedent of'
+          To excoriate is to criticize harshly. The first fact, that bad tempering causes bloom, could support harsh criticism, but the apprentices cite the second, which shifts blame away from the maker.
+      - text: 'ameliorate'
         mistake: |-
-          An antecedent comes before something else. The established practices are antecedents of her method, so this choice gets the order of influence backward.
-      - text: 'a facsimile of'
+          To ameliorate is to make something actually better. Knowledge often improves technique, but these apprentices “work exactly as before,” and citing a fact does nothing to repair a bloomed batch.
+      - text: 'expiate'
         mistake: |-
-          A facsimile is an exact copy. Figueroa does deny being wholly original, but an exact copy would appear in the manuals and seem foreign to no one.
-      - text: 'an amalgam of'
+          To expiate is to make amends for a wrong. That requires accepting blame and paying for it, whereas the apprentices use the fact to suggest that they deserve little blame.
+      - text: 'extenuate'
         correct: true
     rationale: |-
-      The method isn’t entirely new, yet it appears in no manual. Both can be true because one part comes from one school and another part from a second. A blend of elements from different sources is an amalgam.
-      When a text rules out two extremes, here pure invention and pure copying, look for the word that accounts for both denials.
+      The “second fact” is that even the best chocolate may bloom after a year or two. Bloom within a week points to bad tempering, but apprentices who ignore “the calendar” can plead that it happens to everyone. They extenuate their failures, or make them seem less blameworthy by offering an excuse.
+      Pin down what a phrase such as “the second fact” refers to, then ask what someone would gain by citing it.
 
   - id: wic-021
     difficulty: easy

@@ -97,24 +97,24 @@ questions:
     difficulty: hard
     topic: Etruscan inscriptions
     passage: |-
-      Colleagues scoffed when an epigrapher, on little more than a hunch, proposed that an obscure Etruscan word named a kind of cup. Should the word turn up on a series of cups and nowhere else, the discovery would ______ her reading, though hardly her method: a guess is no less a guess for having been lucky.
+      An epigrapher who reads an obscure Etruscan word as “offering” observes that museum catalogs, without exception, class the objects bearing it as gifts to gods. Her critics grant that she may be right and that all concerned have acted in good faith. But the objects were acquired with no record of where they were found, and the catalogers, having only the inscriptions to go on, all reached for a glossary that she had published as a student. The catalogs’ unanimity is therefore ______.
     stem: |-
       Which choice completes the text with the most logical and precise word or phrase?
     choices:
-      - text: 'impugn'
+      - text: 'fortuitous'
         mistake: |-
-          To impugn is to call into question. The sentence ends critically, but the criticism is reserved for her method; finding the word on cups would favor her reading.
-      - text: 'obviate'
+          Fortuitous means happening by chance. Nobody planned the agreement, but it is no coincidence: catalogers who all used the same glossary were bound to reach the same result.
+      - text: 'disingenuous'
         mistake: |-
-          To obviate is to make unnecessary. New evidence might end the need for guessing, but it would leave her reading in use and more secure than before.
-      - text: 'vindicate'
+          Disingenuous means insincere. The agreement is misleading, which makes this tempting, but even the critics accept that everyone involved acted “in good faith.”
+      - text: 'factitious'
         correct: true
-      - text: 'promulgate'
+      - text: 'dispositive'
         mistake: |-
-          To promulgate is to announce or spread an idea. The contrast with her method turns on whether she would be proved right, not on how widely her idea became known.
+          Dispositive means settling a question. The epigrapher treats the agreement that way, but labels derived from her own translation can’t establish that the translation is correct.
     rationale: |-
-      Finding the word only on cups would show that her guess had been “lucky,” that is, correct. To vindicate something is to show that it was right after it has been doubted, and her colleagues had scoffed.
-      Notice that the verb does double duty. It must be something the discovery would do for her reading but would “hardly” do for her careless method.
+      The epigrapher cites the catalogs as independent support, but the catalogers took the word’s meaning from her own glossary. Without intending to, she manufactured the agreement that she now points to. Something produced artificially instead of arising on its own is factitious.
+      Trace evidence back to its source. Once you see the circle, you can rule out luck and proof, and the concession rules out dishonesty.
 
   - id: wic-056
     difficulty: easy
@@ -543,7 +543,7 @@ questions:
     difficulty: medium
     topic: Deir el-Medina workers
     passage: |-
-      The artisans of Deir el-Medina built Egypt’s royal tombs expressly to preserve their rulers’ memory. The preservation of their own was largely ______. They jotted laundry lists, complaints, and excuses for missing work on flakes of limestone and then threw the flakes away, leaving historians an unusually full record of ordinary life.
+      The artisans of Deir el-Medina carved and painted Egypt’s royal tombs expressly to make their rulers’ names last forever. The preservation of their own daily affairs was largely ______. They jotted laundry lists, complaints, and excuses for missing work on flakes of limestone and then threw the flakes away, leaving historians an unusually full record of ordinary life.
     stem: |-
       Which choice completes the text with the most logical and precise word or phrase?
     choices:
@@ -559,7 +559,7 @@ questions:
         mistake: |-
           Ceremonial means done as a formal ritual. That suits the royal tombs, whereas laundry lists and excuses belong to the most informal side of life.
     rationale: |-
-      The rulers’ memory was preserved “expressly,” or on purpose. The workers’ memory survived through notes that they threw away, so they preserved it without meaning to. Inadvertent means unintentional.
+      The rulers’ names were preserved “expressly,” or on purpose. The details of the workers’ days survived in notes that they threw away, so they preserved those details without meaning to. Inadvertent means unintentional.
       When two sentences set parallel cases side by side, find the word in the first that the blank is meant to balance.
 
   - id: wic-075

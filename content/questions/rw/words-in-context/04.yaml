@@ -97,23 +97,23 @@ questions:
     difficulty: medium
     topic: Tuvan throat singing
     passage: |-
-      A listener following the whistling melody of a Tuvan throat singer might assume that the singer’s vocal folds are leaping from note to note. In fact, the folds may scarcely ______ from one low pitch; the tune arises as movements of the tongue and lips amplify different overtones of that pitch.
+      A listener following the whistling melody of a Tuvan throat singer might assume that the singer’s vocal folds are leaping from note to note. In fact, the low tone that the folds produce may scarcely ______ during a phrase; the tune arises as movements of the tongue and lips amplify different overtones of that one pitch.
     stem: |-
       Which choice completes the text with the most logical and precise word or phrase?
     choices:
-      - text: 'deviate'
+      - text: 'fluctuate'
         correct: true
-      - text: 'emanate'
+      - text: 'persist'
         mistake: |-
-          To emanate is to flow out from a source. Sound emanates from the vocal folds, but the folds themselves can’t flow out of a pitch.
-      - text: 'benefit'
+          To persist is to continue. The low tone does continue beneath the melody, but “scarcely persist” would mean that it dies away, leaving no overtones to amplify.
+      - text: 'resonate'
         mistake: |-
-          To benefit is to gain an advantage. The sentence corrects a belief about whether the folds change notes, and what they gain has no bearing on that.
-      - text: 'recuperate'
+          To resonate is to ring out fully. The word suits a text about sound, but the listener’s mistake concerns whether the pitch changes, not how richly it rings.
+      - text: 'stabilize'
         mistake: |-
-          To recuperate is to recover from illness or effort. Throat singing may sound tiring, but the text discusses how the melody is produced and never mentions fatigue.
+          To stabilize is to become steady. A tone that scarcely stabilized would keep moving around, which is the very assumption that “In fact” corrects.
     rationale: |-
-      “In fact” corrects the idea that the vocal folds leap between notes. They really stay on one pitch while the mouth shapes the tune. To deviate is to move away from something, so “scarcely deviate” means that they hardly leave that pitch.
+      “In fact” corrects the idea that the vocal folds leap between notes. They really stay on one pitch while the mouth shapes the tune. To fluctuate is to rise and fall, so “scarcely fluctuate” means that the tone hardly changes.
       Watch for near-negatives such as “scarcely.” They make the blank the opposite of the idea that the sentence expresses.
 
   - id: wic-081
@@ -167,24 +167,24 @@ questions:
     topic: "fiction: misdelivered seed catalog"
     passage: |-
       The following text is from a short story.
-      Mr. Pappas lived alone, nine floors above the nearest soil, and had always returned his neighbors’ stray mail unread. The seed catalog, however, had a <u>singular</u> effect on him. He grew talkative in the elevator; he was by turns elated and morose; he was heard, one midnight in January, defending a variety of turnip to the doorman.
+      The seed catalog was properly a neighbor’s, and Mr. Pappas, nine floors above the nearest soil, possessed not so much as a trowel. He had always held that a sensible man does not want what he has no room for. Even in March, when the pages on turnips had gone soft with handling, his was not a passion that he would <u>own</u>; the doorman was given to understand that the thing was useful under a teapot.
     stem: |-
-      As used in the text, what does the word “singular” most nearly mean?
+      As used in the text, what does the word “own” most nearly mean?
     choices:
-      - text: 'Solitary'
+      - text: 'Harbor'
         mistake: |-
-          Solitary means lone or without company. Mr. Pappas lives alone, but the catalog makes him more sociable, and it changes him in several ways, not just one.
-      - text: 'Peculiar'
+          To harbor a feeling is to hold it privately, which is close to the everyday sense of “own.” But the worn pages show that he does harbor this passion.
+      - text: 'Avow'
         correct: true
-      - text: 'Unvarying'
+      - text: 'Appropriate'
         mistake: |-
-          Unvarying means always the same, which seems close to “single.” But a man who is “by turns elated and morose” is being affected in changing ways.
-      - text: 'Salutary'
+          To appropriate is to take for oneself what belongs to another. He has done that with the neighbor’s catalog, but the verb’s object is a passion that is already his.
+      - text: 'Indulge'
         mistake: |-
-          Salutary means beneficial. Becoming talkative might be good for him, but spells of gloom and a midnight argument over turnips show oddness, not clear improvement.
+          To indulge a passion is to give in to it. His principles suggest that he would refuse, yet he has pored over the turnips until the pages are soft.
     rationale: |-
-      A man with no garden starts having mood swings and defending turnips at midnight. These details show that the catalog’s effect is strange and striking. In literary writing, “singular” often means peculiar or remarkable and has nothing to do with number.
-      Let the examples after a word define it, and make sure that your choice covers all of them.
+      Pages “soft with handling” show that Mr. Pappas has the passion and gives in to it. What he won’t do is admit to it, so he lets the doorman think that the catalog is a mat for a teapot. Here “own” means avow, or openly acknowledge, as in “own up.”
+      After a negative, eliminate every choice that names something the character actually does.
 
   - id: wic-084
     difficulty: hard

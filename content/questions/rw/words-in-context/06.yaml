@@ -283,7 +283,7 @@ questions:
     topic: 'fiction: stalled elevator neighbors'
     passage: |-
       The following text is from a short story.
-      By the second hour in the stalled elevator, Mrs. Winkler had set down her groceries and Mr. Banda had run out of complaints about the heat. For years she had believed that he stole her newspapers. Now, learning that he worked nights and slept until noon, she saw that her theory would not <u>bear</u> close examination.
+      By the second hour in the stalled elevator, Mrs. Winkler had set down her groceries and Mr. Banda had run out of complaints about the heat. For years she had believed that he stole her newspapers. Now, learning that he left for work an hour before they were delivered, she saw that her theory would not <u>bear</u> close examination.
     stem: |-
       As used in the text, what does the word “bear” most nearly mean?
     choices:
@@ -299,7 +299,7 @@ questions:
         mistake: |-
           “Bear” means display in phrases like “bear a signature.” Examination is a test applied to the theory, not a mark that the theory shows.
     rationale: |-
-      Mrs. Winkler has just learned that her neighbor is asleep when the newspapers would be taken. Her theory falls apart once she looks at it carefully, so it can’t hold up under, or withstand, close examination.
+      Mrs. Winkler has just learned that her neighbor is already gone when the newspapers arrive. Her theory falls apart once she looks at it carefully, so it can’t hold up under, or withstand, close examination.
       Common words have many meanings. Put each choice into the sentence and keep the one that preserves the point the character has just realized.
 
   - id: wic-139

@@ -492,24 +492,24 @@ questions:
     topic: 'fiction: fishing with a quiet uncle'
     passage: |-
       The following text is from a short story.
-      My uncle never gave reasons and never took back a word, so he spent few. “You’re a fisherman,” he said, when I had netted the trout. I had served three summers for that title, and, knowing how he dealt with anything handsome he found he had said, I waited for him to <u>qualify</u> it. But he only bent to the oars, and I was left to carry the thing home at its full weight.
+      My uncle had read everything ever printed about trout and could brood over a pool for an hour without speaking. Indifference to my catches was second nature to him. But the indifference with which he met the five-pounder was, I thought, <u>studied</u>. He asked whether there were any sandwiches left. He had one in his hand at the time, and he rowed us home by way of every dock where someone might be sitting.
     stem: |-
-      As used in the text, what does the word “qualify” most nearly mean?
+      As used in the text, what does the word “studied” most nearly mean?
     choices:
-      - text: 'Certify'
+      - text: 'Erudite'
         mistake: |-
-          Serving three summers for a title suggests becoming officially qualified. But the narrator is braced for something that would lessen the praise, not make it official.
-      - text: 'Substantiate'
+          Erudite means deeply learned. The uncle has certainly studied trout, but the word describes his indifference, and asking for a sandwich he already holds displays no learning.
+      - text: 'Pensive'
         mistake: |-
-          To substantiate is to back up with evidence. The narrator wouldn’t expect that from a man who “never gave reasons,” and its absence wouldn’t leave the praise at full weight.
-      - text: 'Recant'
+          Pensive means lost in thought. That suits his brooding over pools and might explain the sandwich, but not a route chosen so that everyone will see the fish.
+      - text: 'Ingrained'
         mistake: |-
-          To recant is to withdraw a statement entirely. This has the right direction but goes too far, since the narrator knows that the uncle “never took back a word.”
-      - text: 'Temper'
+          Ingrained means fixed by long habit. His usual indifference is “second nature,” but the next sentence begins with “But” in order to set this occasion apart.
+      - text: 'Affected'
         correct: true
     rationale: |-
-      Because the uncle says nothing more, the compliment keeps “its full weight.” The narrator must have expected a remark that would lighten it without canceling it, something like “on a good day.” To qualify a statement is to temper it, or make it less strong.
-      When an expected action doesn’t happen, the result of its absence can tell you what it would have done.
+      The uncle’s usual indifference comes naturally, and “But” marks this time as different. He is too excited to notice his own sandwich, and he takes a route that will show off the fish. His calm is an act. “Studied” here means deliberately put on, which is also a meaning of “affected.”
+      When a character’s manner and actions disagree, trust the actions. Check each choice for a second meaning, too.
 
   - id: wic-173
     difficulty: easy
