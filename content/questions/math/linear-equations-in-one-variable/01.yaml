@@ -466,7 +466,7 @@ questions:
       Add \(6m\) to both sides and subtract 20 from both sides to separate the variable from the numbers.
       \[-5 = 10m\]
       \[m = -\frac{1}{2}\]
-      Calculator: enter the equation with \(x\) in place of \(m\) to get \(-0.5\).
+      Calculator: enter the equation as it is written to get \(-0.5\).
 
   - id: le1-021
     difficulty: medium
@@ -492,7 +492,7 @@ questions:
       Subtract \(0.6t\) from both sides and add 6 to both sides so that the variable appears only once.
       \[-0.2t = 8\]
       Dividing by \(-0.2\) gives \(t = -40\). Both expressions then equal \(-22\).
-      Calculator: enter the equation with \(x\) in place of \(t\) and read the solution.
+      Calculator: enter the two expressions with an equals sign between them, and read the solution.
 
   - id: le1-022
     difficulty: hard

@@ -165,6 +165,7 @@ questions:
       The constant terms match, but the coefficients of \(y\) don’t, so the variable will not cancel. Subtract 10 and add \(2y\) on both sides.
       \[0 = 4y\]
       The only value that works is \(y = 0\). Whenever the coefficients on the two sides differ, a linear equation has exactly one solution.
+      Calculator: graph \(y = 5(2 - x) + 3x\) and \(y = 2(x + 5)\). The lines cross exactly once.
 
   - id: le1-033
     difficulty: medium
@@ -488,6 +489,7 @@ questions:
       What remains is a linear equation with the constant on both sides. Subtract \(2c\) from each side, and then divide by 3.
       \[3c = 18\]
       \[c = 6\]
+      Calculator: enter the equation with \(-2\) in place of \(x\), and read the solution for \(c\).
 
   - id: le1-047
     difficulty: medium

@@ -83,6 +83,7 @@ questions:
       Divide by that binomial, which is never zero for an integer \(x\).
       \[k = 2 - \frac{60}{3x - 8}\]
       For \(k\) to exceed 2, the denominator must be negative, and the only positive integers that make it negative are 1 and 2. When \(x = 1\), the denominator is \(-5\) and \(k = 14\). When \(x = 2\), it is \(-2\) and \(k = 32\). The greatest possible value is 32.
+      Calculator: enter \(y = \frac{6x - 76}{3x - 8}\), where \(y\) stands for \(k\), and look in its table for the greatest value at a positive integer \(x\).
 
   - id: le1-055
     difficulty: hard
@@ -205,7 +206,7 @@ questions:
       Subtract \(0.25w\) from each side and add 1.5 to each side to separate the variable from the constants.
       \[0.35w = 5.6\]
       Dividing by 0.35 gives \(w = 16\).
-      Calculator: enter the equation with \(x\) in place of \(w\), and read the solution.
+      Calculator: enter the equation as it is written, and read the solution.
 
   - id: le1-060
     difficulty: medium
@@ -355,25 +356,24 @@ questions:
     topic: related-parts-total
     context: true
     stem: |-
-      A debate team spent a total of $4,200 on lodging, transportation, meals, and entry fees for a tournament. Lodging cost 25% more than transportation, and meals cost $100 more than \(\frac{1}{5}\) of the cost of lodging. The entry fees were equal to 20% of the combined cost of the other three expenses. How much did the team spend on transportation?
+      A debate team had four expenses for a tournament: lodging, meals, entry fees, and transportation. Lodging cost 50% less than the other three expenses combined, and meals cost 80% less than the other three expenses combined. The entry fees cost 40% less than meals and $990 less than transportation. How much did the team spend on transportation?
     choices:
-      - text: '$1,275'
+      - text: '$1,100'
         mistake: |-
-          This finds that lodging cost $1,700 and then takes 25% off. The 25% is a percent of the transportation cost, so divide $1,700 by 1.25 instead.
-      - text: '$1,304'
+          This is the cost of lodging, which is one-third of the $3,300 total. Transportation is the share left after the other three expenses, two-fifths of the total.
+      - text: '$1,170'
         mistake: |-
-          This takes the entry fees to be 20% of $4,200, leaving $3,360. The fees are 20% of the other three expenses, which therefore come to $3,500.
-      - text: '$1,360'
+          This makes the entry fees 40% of the cost of meals, which leads to a total of $2,700. An amount that is 40% less is 60% of that cost.
+      - text: '$1,320'
         correct: true
-      - text: '$1,700'
+      - text: '$2,970'
         mistake: |-
-          This is the cost of lodging. Because lodging cost 25% more than transportation, this amount still has to be divided by 1.25 to answer the question.
-    check: 'lodging = 1.25*answer; meals = lodging/5 + 100; fees = 0.20*(answer + lodging + meals); answer + lodging + meals + fees == 4200'
+          This makes lodging 50% of the total and meals 20% of the total. Each is compared with the other three expenses, which add up to less than the total.
+    check: 'fees = answer - 990; meals = fees/(1 - 0.40); lodging = (1 - 0.50)*(meals + fees + answer); meals == (1 - 0.80)*(lodging + fees + answer)'
     rationale: |-
-      Let transportation cost \(t\) dollars. Lodging then cost \(1.25t\), and meals cost one-fifth of that plus 100, or \(0.25t + 100\). Together these three expenses come to \(2.5t + 100\).
-      The entry fees add 20% of that sum, so the total is 1.2 times the sum.
-      \[1.2(2.5t + 100) = 4{,}200\]
-      Divide by 1.2, and then isolate the variable.
-      \[2.5t + 100 = 3{,}500\]
-      \[t = 1{,}360\]
-      The team spent $1,360 on transportation.
+      Write every expense as a share of the total, \(T\). Lodging is $1 for every $2 spent on everything else, so it is \(\frac{1}{3}T\). Meals are $1 for every $5 spent on everything else, so they are \(\frac{1}{6}T\). The entry fees are 60% of that, or \(\frac{1}{10}T\). Transportation is the share that remains.
+      \[1 - \frac{1}{3} - \frac{1}{6} - \frac{1}{10} = \frac{2}{5}\]
+      Now use the $990 difference between transportation and the entry fees.
+      \[\frac{2}{5}T - \frac{1}{10}T = 990\]
+      \[T = 3{,}300\]
+      Transportation cost two-fifths of $3,300, which is $1,320.

@@ -213,31 +213,31 @@ questions:
     figure:
       kind: table
       columns: ['\(x\)', '\(y\)']
-      rows: [['\(k\)', '\(19\)'], ['\(k + 4\)', '\(13\)'], ['\(4k\)', '\(-8\)']]
+      rows: [['\(2a\)', '\(3b\)'], ['\(2b\)', '\(3a\)'], ['\(4a\)', '\(6b - 20\)']]
     stem: |-
-      The table gives the coordinates of three points on a line in the \(xy\)-plane, where \(k\) is a constant. What is the \(x\)-coordinate of the \(x\)-intercept of the line?
+      The table gives the coordinates of three points on a line in the \(xy\)-plane, where \(a\) and \(b\) are positive constants and \(a \ne b\). What is the \(x\)-coordinate of the \(x\)-intercept of the line?
     choices:
-      - text: '\(-\frac{20}{3}\)'
+      - text: '\(\frac{40}{9}\)'
         mistake: |-
-          This moves \(\frac{38}{3}\) units to the left of \((6, 19)\). The slope is negative, so the line comes down to the \(x\)-axis on the right of that point.
-      - text: '\(\frac{38}{3}\)'
+          This moves \(6(a + b)\) across the equals sign without changing its sign, giving \(18(a + b) = 40\). Subtracting it from both sides leaves \(6(a + b) = 40\).
+      - text: '\(\frac{20}{3}\)'
         mistake: |-
-          This treats 19 as the \(y\)-intercept, as though \(k\) were 0. The third row shows that \(k = 6\), so the line crosses 6 units farther right.
-      - text: '\(\frac{56}{3}\)'
+          This is the value of \(a + b\). Setting \(y = 0\) in the line’s equation gives \(x = 2(a + b)\), so the intercept is twice as far from the origin.
+      - text: '\(\frac{40}{3}\)'
         correct: true
-      - text: '28'
+      - text: '20'
         mistake: |-
-          This is where the line crosses the \(y\)-axis. For the \(x\)-intercept, set \(y\) equal to 0 in the line’s equation and solve for \(x\).
+          This is where the line \(3x + 2y = 40\) crosses the \(y\)-axis. For the \(x\)-intercept, set \(y\) equal to 0 and solve for \(x\).
     rationale: |-
-      Start with the first two rows, because \(k\) cancels when you subtract their \(x\)-values:
-      \[m = \frac{13 - 19}{4} = -\frac{3}{2}\]
-      The first and third rows must give the same slope, which lets you find \(k\):
-      \[\frac{-8 - 19}{4k - k} = -\frac{3}{2}\]
-      \[k = 6\]
-      So the line passes through \((6, 19)\), and its equation is \(y = -\frac{3}{2}x + 28\). Set \(y = 0\) to find the \(x\)-intercept:
-      \[\frac{3}{2}x = 28\]
-      \[x = \frac{56}{3}\]
-    check: 'slope = (13 - 19)/4; k = (-8 - 19)/slope/(4 - 1); answer == k - 19/slope'
+      Start with the first two rows. The differences \(a - b\) and \(b - a\) are opposites, so the constants cancel from the slope:
+      \[m = \frac{3(a - b)}{2(b - a)} = -\frac{3}{2}\]
+      On a line with this slope, \(3x + 2y\) has the same value at every point. The first row gives that value:
+      \[3x + 2y = 6(a + b)\]
+      Substitute the third row. You can’t find \(a\) or \(b\) alone, but you need only their sum:
+      \[12(a + b) - 40 = 6(a + b)\]
+      \[6(a + b) = 40\]
+      So the line is \(3x + 2y = 40\), and setting \(y = 0\) gives \(x = \frac{40}{3}\).
+    check: 'a = 1; slope = (3*a - 3*2)/(2*2 - 2*a); b = (slope*(4*a - 2*a) + 20)/(6 - 3); (3*a - 3*b)/(2*b - 2*a) == slope and answer == 2*a - 3*b/slope'
 
   - id: le2-011
     difficulty: hard
@@ -258,6 +258,7 @@ questions:
       If \(p = -2\), the slope is 1, which isn’t negative. So \(p = 7\), and the slope is \(-\frac{5}{4}\). Substitute the point \((3, 2)\) to find the intercept:
       \[2 = -\frac{5}{4}(3) + b\]
       \[b = \frac{23}{4}\]
+      Calculator: enter the equation that sets the slopes equal to get both values of \(p\) without factoring.
     check: 'slope = (2 - answer)/3; p = answer - slope; slope < 0 and slope*p + answer == -3'
 
   - id: le2-012

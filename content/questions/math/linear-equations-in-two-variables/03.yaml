@@ -89,6 +89,7 @@ questions:
       \[ax = ab, \text{ so } x = b\]
       \[-by = ab, \text{ so } y = -a\]
       The \(x\)-intercept is left of the origin, the \(y\)-intercept is above it, and the \(y\)-intercept is the farther of the two from the origin. The line through \((-2, 0)\) and \((0, 4)\) fits, with \(a = -4\) and \(b = -2\).
+      Calculator: pick values that fit, such as \(a = -4\) and \(b = -2\), and graph \(-4x + 2y = 8\).
 
   - id: le2-053
     difficulty: hard
@@ -335,6 +336,7 @@ questions:
       \[5y - 15 = -2x + 12\]
       \[2x + 5y = 27\]
       If you test the choices instead, always check both points.
+      Calculator: plot both points, then graph the choices one at a time until a line passes through both.
 
   - id: le2-062
     difficulty: medium
@@ -500,6 +502,7 @@ questions:
       \[21b = -189\]
       \[b = -9\]
       The equation is \(12x - 9y = 21\), which the remaining row also satisfies.
+      Calculator: with \(x\) for \(a\) and \(y\) for \(b\), graph \(x - y = 21\) and \(10x + 11y = 21\). They intersect at \((12, -9)\).
 
   - id: le2-069
     difficulty: hard
@@ -534,7 +537,7 @@ questions:
           This uses \(b = 3a + c\), which makes \(b\) the sum of the two numbers. Their mean is half of that sum, so \(2b = 3a + c\).
       - text: '\((1, 2)\)'
         mistake: |-
-          At this point the left side is \(-3a + 2b\), which equals \(c\). The right side of the equation is \(2c\), so both coefficients needed to be doubled.
+          At this point the left side is \(-3a + 2b\), which equals \(c\). The right side of the equation is \(2c\), so \(x - 4\) and \(y\) must both be doubled.
       - text: '\((10, -4)\)'
         mistake: |-
           This reverses the subtraction and uses \(c = 3a - 2b\). At this point the left side is \(6a - 4b\), which equals \(-2c\) rather than \(2c\).

@@ -109,6 +109,7 @@ questions:
       In the form \(y = mx + b\), the constant \(b\) tells where the line crosses the \(y\)-axis and \(m\) is its slope. This line crosses at \((0, 4)\) and falls 2 units for each unit to the right. Confirm with a second point by substituting 2 for \(x\).
       \[y = -2(2) + 4 = 0\]
       The graph passes through \((0, 4)\) and \((2, 0)\).
+      Calculator: graph the equation and compare its intercepts with each choice.
 
   - id: le2-080
     difficulty: medium

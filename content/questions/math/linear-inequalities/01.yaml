@@ -215,6 +215,7 @@ questions:
       \[-3 + 2k < 17\]
       \[k < 10\]
       The value must be at least 7 but less than 10, and 8 is the only choice in that range.
+      Calculator: graph both inequalities and \(x = -3\), and see which heights on that line lie where the shadings overlap.
 
   - id: inq-010
     difficulty: hard
@@ -233,6 +234,7 @@ questions:
       If \(a = 4\), then \(b < 13\) and \(b < 19\), so \(b\) is at most 12.
       If \(a = 5\), then \(b < 17\) and \(b < 14\), so \(b\) is at most 13.
       The region only gets lower farther from the peak, so the greatest value is 13.
+      Calculator: graph both inequalities and zoom in on the peak of the overlap. Look for the highest point with integer coordinates that is not on a dashed line.
 
   - id: inq-011
     difficulty: hard
@@ -262,6 +264,7 @@ questions:
       \[14x \le 10k\]
       \[x \le \frac{5k}{7}\]
       Both inequalities include their boundaries, so this greatest value is reached, at the corner where the lines cross.
+      Calculator: enter both inequalities and \(k = 7\). The rightmost point of the overlap is \((5, 1)\), and only \(\frac{5k}{7}\) equals 5.
 
   - id: inq-012
     difficulty: hard
@@ -332,7 +335,7 @@ questions:
           The direction is right, but the coefficients are switched. This boundary has slope \(\frac{4}{3}\), while the line shown rises 3 units over a run of 4.
       - text: '\(3x - 4y > -12\)'
         mistake: |-
-          “Above” means “greater than” only when \(y\) is alone on the left. Isolating \(y\) here means dividing by \(-4\), which gives the region below the line.
+          “Above” means “greater than” only when the \(y\)-term on the left has a positive coefficient. Isolating \(y\) here means dividing by \(-4\), which gives the region below the line.
       - text: '\(3x - 4y < -12\)'
         correct: true
     check: 'satisfies({x: -4, y: 0.1}) and satisfies({x: 0, y: 3.1}) and not satisfies({x: -4, y: 0}) and not satisfies({x: 0, y: 3})'
@@ -344,6 +347,7 @@ questions:
       The choices have a positive \(x\)-coefficient, so multiply by \(-1\), which reverses the symbol:
       \[3x - 4y < -12\]
       As a check, the unshaded origin makes this inequality false.
+      Calculator: graph the choices one at a time, and compare the intercepts and the shaded side with the figure.
 
   - id: inq-015
     difficulty: medium
@@ -579,6 +583,7 @@ questions:
       \[x = 1:\quad -1 < y \le 5\]
       \[x = 2:\quad 0 < y \le 3\]
       The \(y\)-values 8, 0, and 3 fall in these three ranges, in that order, so that table lists only solutions.
+      Calculator: graph both inequalities and see which table’s points all lie in the overlap. A point on the dashed line doesn’t count.
 
   - id: inq-025
     difficulty: medium

@@ -148,6 +148,7 @@ questions:
       \[y < \frac{1}{2}x - 1\]
       \[y > 2x\]
       A solution needs \(2x < \frac{1}{2}x - 1\), which forces \(x\) to be negative. The first inequality then forces \(y\) to be negative too. Any allowed constants behave the same way, because the second boundary is always the steeper one. All solutions lie in Quadrant III, so the other three quadrants contain none.
+      Calculator: enter both inequalities with \(a = -1\) and \(b = 2\), and see which quadrants the overlap misses.
 
   - id: inq-032
     difficulty: hard
@@ -173,6 +174,7 @@ questions:
       \[ax + (b - a)y \ge b\]
       This must fail throughout Quadrant II, where \(x < 0\) and \(y > 0\). If \(a\) were negative, a point far to the left would satisfy it, so \(a > 0\). If \(b - a\) were positive, a point high enough would satisfy it, so \(b < a\).
       The left side is now negative throughout the quadrant, but it gets as close to 0 as you like near the origin. To keep those points out too, \(b\) must be positive. Together, these give \(0 < b < a\).
+      Calculator: enter the inequality, set \(a\) and \(b\) to values that fit each choice, and see which pair leaves Quadrant II unshaded.
 
   - id: inq-033
     difficulty: easy
@@ -423,6 +425,7 @@ questions:
       Add \(4x\) and 12 to both sides, so that the coefficient of \(x\) is positive:
       \[10 \ge 5x\]
       Dividing by 5 gives \(2 \ge x\), which is the same as \(x \le 2\).
+      Calculator: enter the inequality as it is written. The shading covers \(x = 2\) and everything to its left.
 
   - id: inq-042
     difficulty: medium
@@ -603,6 +606,7 @@ questions:
       Replace the symbol with an equal sign to get the boundary:
       \[y = -x + 2\]
       This line crosses the \(y\)-axis at 2 and falls 1 unit for each unit to the right, reaching the \(x\)-axis at 2. Because \(y\) is less than or equal to the expression, the solutions are the points on and below the line.
+      Calculator: graph the inequality and compare its line and shading with each choice.
 
   - id: inq-049
     difficulty: easy
@@ -646,6 +650,7 @@ questions:
       To pick a side, test a point that is not on the line, such as \((0, 2)\):
       \[2 > 3(0)\]
       This is true, so the shading covers the side containing that point, above the steep line.
+      Calculator: graph \(y > 3x\) and find the choice with the same line and shaded side.
 
   - id: inq-050
     difficulty: medium

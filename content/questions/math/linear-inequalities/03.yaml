@@ -64,7 +64,7 @@ questions:
       The variable \(y\) counts full meals, so its coefficient, 5, is the number of kilograms in each one. The whole term \(5y\) is the mass of fish in all the full meals.
       The second number in the solution gives \(y = 7\):
       \[5(7) = 35\]
-      The sea lion receives 35 kilograms in full meals. The other term, \(3x\), counts the fish in snacks, which the question leaves out.
+      The sea lion receives 35 kilograms in full meals. The other term, \(3x\), is the mass of fish in the snacks, which the question leaves out.
 
   - id: inq-055
     difficulty: medium
