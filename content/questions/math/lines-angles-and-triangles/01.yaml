@@ -58,34 +58,34 @@ questions:
     topic: parallel-transversal-angle
     figure:
       kind: geometry
-      description: Point A is on the upper horizontal line r, point C is on the lower horizontal line s, and point B is between the lines, to the right of A and C. The angle between segment AB and the part of r to the left of A is 140 degrees. The angle between segment CB and the part of s to the right of C is 55 degrees. Angle ABC is x degrees.
+      description: Point A is on the upper horizontal line r. Points B and C are on the lower horizontal line s, with B to the left of A and C to the right. The angle between segment AB and the part of r to the left of A is 47 degrees. The angle between segment AC and the part of s to the right of C is 118 degrees. Angle BAC is x degrees.
       toScale: true
-      points: {A: [-3.575, 3], B: [0, 0], C: [-2.101, -3], _R1: [-7.5, 3], _R2: [3, 3], _S1: [-7.5, -3], _S2: [3, -3]}
-      paths: [[_R1, _R2], [_S1, _S2], [A, B, C]]
-      angles: [{at: [_R1, A, B], text: 140°}, {at: [_S2, C, B], text: 55°}, {at: [A, B, C], text: x°}]
-      texts: [{at: [3.5, 3], text: r}, {at: [3.5, -3], text: s}]
-      labelPositions: {A: n, B: e, C: s}
+      points: {A: [0, 5], B: [-4.663, 0], C: [2.659, 0], _R1: [-6, 5], _R2: [5.5, 5], _S1: [-6, 0], _S2: [5.5, 0]}
+      paths: [[_R1, _R2], [_S1, _S2], [B, A, C]]
+      angles: [{at: [_R1, A, B], text: 47°}, {at: [_S2, C, A], text: 118°}, {at: [B, A, C], text: x°}]
+      texts: [{at: [6, 5], text: r}, {at: [6, 0], text: s}]
+      labelPositions: {A: n, B: s, C: s}
     stem: |-
-      In the figure, lines \(r\) and \(s\) are parallel, point \(A\) lies on line \(r\), and point \(C\) lies on line \(s\). What is the value of \(x\)?
+      In the figure, lines \(r\) and \(s\) are parallel. Point \(A\) lies on line \(r\), and points \(B\) and \(C\) lie on line \(s\). What is the value of \(x\)?
     choices:
-      - text: '85'
+      - text: '62'
         mistake: |-
-          This is \(180 - 40 - 55\), the angle at \(B\) inside the triangle formed by extending \(\overline{AB}\) to line \(s\). The marked angle is its supplement.
-      - text: '95'
+          This is \(180 - 118\), the measure of angle \(ACB\). The angle marked \(x°\) is at vertex \(A\), and nothing makes those two angles equal.
+      - text: '71'
         correct: true
-      - text: '110'
+      - text: '86'
         mistake: |-
-          This doubles 55, assuming that both segments slant by the same amount. Segment \(AB\) makes a 40° angle with the parallel lines, not a 55° angle.
-      - text: '165'
+          This is \(180 - 2(47)\), which assumes that both segments slant by the same amount. Segment \(AC\) makes a 62° angle with the parallel lines, not a 47° angle.
+      - text: '109'
         mistake: |-
-          This takes the supplement of both given angles and adds 40 and 125. The 55° angle is already an alternate interior angle, so it carries over unchanged.
-    check: 'answer == (180 - 140) + 55'
+          This is \(47 + 62\), the combined measure of the triangle’s angles at \(B\) and \(C\). Subtract that sum from 180 to find the angle at \(A\).
+    check: '47 + answer == 118'
     rationale: |-
-      No single line crosses both parallel lines, so draw a third parallel line through \(B\). It splits the marked angle into two parts.
-      The upper part and the 140° angle are same-side interior angles, so they are supplementary.
-      \[180 - 140 = 40\]
-      The lower part and the 55° angle are alternate interior angles, so they are equal. Add the two parts to get the whole angle.
-      \[x = 40 + 55 = 95\]
+      Use the given angles to fill in triangle \(ABC\). Segment \(AB\) crosses between the parallel lines, so angle \(ABC\) and the 47° angle are alternate interior angles and are equal.
+      Angle \(ACB\) and the 118° angle form a straight angle along line \(s\), so they are supplementary.
+      \[180 - 118 = 62\]
+      The three angles of the triangle add to 180°, so subtract the two that you now know.
+      \[x = 180 - 47 - 62 = 71\]
 
   - id: lat-004
     difficulty: medium
@@ -488,7 +488,7 @@ questions:
           This is the measure of angle \(SPT\). You also get it by assuming that angle \(Q\) measures \(x°\), but angle \(Q\) is only half that size.
       - text: '\(180 - \frac{4x}{3}\)'
         mistake: |-
-          This sets angle \(PSR\), which is three times angle \(Q\), equal to \(x°\) alone. As an exterior angle of triangle \(PQS\), it equals \(x°\) plus angle \(Q\).
+          This subtracts \(x\) and \(\frac{x}{3}\) from 180, taking angle \(Q\) to be a third of \(x°\). Angle \(Q\) is a third of angle \(PSR\), which makes it half of \(x°\).
       - text: '\(180 - \frac{3x}{2}\)'
         correct: true
     check: 'angleQ = 180 - x - answer; angleTSR = angleQ; anglePST = angleTSR + angleQ; answer + anglePST + angleTSR == 180'

@@ -287,11 +287,11 @@ questions:
     topic: algebraic-parallel-angles
     figure:
       kind: geometry
-      description: Horizontal line m lies above horizontal line n, and line t crosses both. The angle below m and left of t measures (4x + 8) degrees. The angle above n and right of t measures 72 degrees.
+      description: Horizontal line m lies above horizontal line n, and line t crosses both. The angle above m and right of t measures (4x + 8) degrees. The angle above n and right of t measures 72 degrees.
       toScale: true
       points: {_m1: [0, 4], _m2: [10, 4], _n1: [0, 0], _n2: [10, 0], _P: [5.6, 4], _Q: [4.3, 0], _t1: [3.78, -1.6], _t2: [6.12, 5.6]}
       paths: [[_m1, _m2], [_n1, _n2], [_t1, _t2]]
-      angles: [{at: [_m1, _P, _Q], text: (4x + 8)°}, {at: [_n2, _Q, _P], text: 72°}]
+      angles: [{at: [_m2, _P, _t2], text: (4x + 8)°}, {at: [_n2, _Q, _P], text: 72°}]
       texts: [{at: [10.5, 4], text: m}, {at: [10.5, 0], text: n}, {at: [6.28, 6.1], text: t}]
     stem: |-
       In the figure, line \(t\) intersects parallel lines \(m\) and \(n\). What is the value of \(x\)?
@@ -303,13 +303,13 @@ questions:
           This sets the angles equal but then adds 8 to 72, giving \(4x = 80\). To undo the added 8, subtract it from both sides.
       - text: '\(25\)'
         mistake: |-
-          This makes the two angles add up to 180°. That is true of interior angles on the same side of the transversal, but these are on opposite sides.
+          This makes the two angles add up to 180°. That is true of interior angles on the same side of the transversal, but the angle above line \(m\) isn’t interior.
       - text: '\(64\)'
         mistake: |-
           This is the value of \(4x\), reached after subtracting 8 from 72. One step remains, which is dividing both sides by 4.
     check: '4*answer + 8 == 72'
     rationale: |-
-      The two marked angles lie between the parallel lines and on opposite sides of the line that crosses them. That makes them alternate interior angles, which have equal measures.
+      The two marked angles are in the same position at their intersections: above a parallel line and to the right of line \(t\). That makes them corresponding angles, which have equal measures.
       \[4x + 8 = 72\]
       Subtract 8 from both sides, and then divide by 4 to isolate the variable.
       \[4x = 64\]
@@ -585,7 +585,7 @@ questions:
           This doubles 48°, as if the dashed line cut the angle exactly in half. The upper part matches the other marked angle and measures only 35°.
       - text: '97°'
         mistake: |-
-          This subtracts both marked angles from 180°, as if the three angles belonged to one triangle. The marked angles open toward the parallel lines, outside triangle \(ABC\).
+          This subtracts both marked angles from 180°, as if the three angles belonged to one triangle. Each marked angle has a side on a parallel line and lies outside triangle \(ABC\).
     check: 'answer == 180 - (90 - 35) - (90 - 48)'
     rationale: |-
       The dashed line splits angle \(ABC\) into two parts. The upper part and the 35° angle are alternate interior angles between parallel lines, so they are equal. For the same reason, the lower part equals the 48° angle. Add the two parts to get the whole angle.
