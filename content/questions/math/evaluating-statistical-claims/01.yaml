@@ -49,23 +49,25 @@ questions:
     topic: generalizable-population
     context: true
     stem: |-
-      Three years ago, a restoration team planted coral fragments on 90 reefs in a gulf: 60 shallow reefs and 30 deep reefs. Some of the fragments have since died. This year, a biologist selected 20 of the shallow reefs at random and then, on each of those reefs, selected 10% of the surviving fragments at random. The selected fragments had grown a mean of 14 centimeters since being planted. Which of the following is the largest population to which this result can be generalized?
+      Three years ago, a restoration team planted 200 coral fragments on each of 90 reefs: 60 shallow reefs and 30 deep reefs. This year, a biologist selected 20 of the shallow reefs at random and found that 75% of the fragments planted on them were still alive. She then measured a random sample of the living fragments on those 20 reefs and found that 60% of the sample had doubled in length since being planted. Which of the following conclusions is best supported by these results?
     choices:
-      - text: 'The surviving fragments on the 20 reefs that were selected'
+      - text: 'Less than 50% of the fragments planted on the 60 shallow reefs doubled in length.'
         mistake: |-
-          The result does apply here, but this group isn’t the largest. The 20 reefs were themselves chosen at random, so they represent all 60 shallow reefs.
-      - text: 'The fragments first planted on the 20 reefs that were selected'
+          About 45% of these fragments both survived and doubled, but that is only a minimum. The other fragments include dead ones, which weren’t measured and may have doubled before dying.
+      - text: 'More than 50% of the fragments now living on the 90 reefs doubled in length.'
         mistake: |-
-          This misses that the reefs were a random sample, and it adds the fragments that died, which couldn’t be selected and probably grew less.
-      - text: 'The surviving fragments on the 60 reefs that are shallow'
+          The 60% describes living fragments on shallow reefs. If all 6,000 deep fragments lived without doubling, the overall share would be about 5,400 of 15,000, or 36%.
+      - text: 'More than 25% of the fragments planted on the 90 reefs doubled in length.'
         correct: true
-      - text: 'The fragments first planted on the 60 reefs that are shallow'
+      - text: 'More than 50% of the fragments planted on the 20 selected reefs doubled in length.'
         mistake: |-
-          The reefs are right, but only survivors were sampled. Growth measured on fragments that lived doesn’t describe a group that includes those that died.
+          Staying with the selected reefs sounds safe, but the 60% applies only to their living fragments. That accounts for just 45% of those planted, and the dead ones weren’t measured.
     rationale: |-
-      The sample was drawn in two stages, so ask which fragments had a chance of getting through both.
-      Any of the 60 shallow reefs could have been picked in the first stage. Any surviving fragment on a picked reef could have been picked in the second. So every surviving fragment on a shallow reef had the same chance, even on the 40 shallow reefs the biologist never visited.
-      Dead fragments and fragments on deep reefs had no chance, so they lie outside the population.
+      Both selections were random, so the 60% extends to the living fragments on all 60 shallow reefs. It says nothing about dead fragments or deep reefs. Estimate how many of the 12,000 shallow fragments survived and doubled.
+      \[0.60(0.75)(12{,}000) = 5{,}400\]
+      A claim about a wider group is supported only if it holds whatever happened to the fragments that couldn’t be sampled. Even if none of those doubled, these 5,400 are still part of the 18,000 planted on the 90 reefs.
+      \[\frac{5{,}400}{18{,}000} = 30\%\]
+      That is already more than 25%, and the dead and deep fragments could only raise it.
 
   - id: esc-004
     difficulty: hard
@@ -183,9 +185,9 @@ questions:
           The estimate concerns this bridge’s 240 cables. Cables on other bridges aren’t part of that population, so they don’t belong in the sample.
       - text: 'The sample contains cables from just one kind of location.'
         correct: true
-      - text: 'The sample contains cables not known in advance to have rust.'
+      - text: 'The sample contains cables examined by just one inspector.'
         mistake: |-
-          Finding out which cables have rust is the purpose of the inspection. Picking cables already known to be rusty would push the estimate too high.
+          Who examines the cables has nothing to do with how they were chosen. A second inspector checking the same 40 would still miss every cable over the water.
     rationale: |-
       A sample represents a population best when every member has a chance of being chosen. The inspector chose by convenience, so no cable over the water could be examined.
       Those cables face different conditions and may rust at a different rate. Selecting 40 cables at random from all 240 would remove this bias without making the sample any larger.
@@ -267,28 +269,30 @@ questions:
     context: true
     figure:
       kind: table
-      columns: [Crew, Sails, Boats, Finished]
-      rows: [[Expert, New, 80, 56], [Expert, Old, 20, 17], [Novice, New, 20, 4], [Novice, Old, 80, 28]]
+      title: Percent of crews that finished in time
+      columns: [Type of crew, New sails, Old sails]
+      rows: [[Expert, '70%', '85%'], [Novice, '20%', '35%'], [All crews, '60%', '45%']]
     stem: |-
-      Each of the 200 crews in a sailing race chose whether to use new or old sails. For each type of crew and sails, the table shows the number of boats that entered and the number that finished within the time limit. A group’s finishing rate is the percentage of its boats that finished within the limit. Which statement about using new sails rather than old sails in this race is best supported?
+      Each of the 350 crews in a regatta was classified as expert or novice. Of these crews, 50 chose to use new sails, and the other 300 chose to use old sails. For each combination of crew and sails, the table shows the percent of the crews that finished within the time limit. Which of the following conclusions is best supported by the data?
     choices:
-      - text: 'It was associated with a higher finishing rate overall and with a higher rate for expert crews.'
+      - text: 'Expert crews were 4 times as likely as novice crews to choose new sails, and for each type of crew, new sails were associated with a lower finishing rate.'
         mistake: |-
-          This compares the counts 56 and 17 instead of rates. Among experts, 56 of 80 is 70%, which is lower than 17 of 20, or 85%.
-      - text: 'It was associated with a higher finishing rate overall but with a lower rate for each type of crew.'
+          Among crews with new sails, experts outnumber novices 40 to 10. But likelihood compares each count with its own group: 40 of 100 experts and 10 of 250 novices.
+      - text: 'Expert crews were 10 times as likely as novice crews to choose new sails, and for each type of crew, new sails were associated with a lower finishing rate.'
         correct: true
-      - text: 'It was associated with a lower finishing rate overall and with a lower rate for each type of crew.'
+      - text: 'Expert crews were 4 times as likely as novice crews to choose new sails, and for each type of crew, new sails were responsible for a lower finishing rate.'
         mistake: |-
-          Averaging the two crew types’ rates gives 45% for new sails and 60% for old, but the groups differ in size. The actual overall rates are 60% and 45%.
-      - text: 'It was associated with a higher finishing rate overall but resulted in a lower rate for novice crews.'
+          This compares the counts 40 and 10 instead of the rates 40% and 4%. It also claims a cause, although the crews chose their own sails.
+      - text: 'Expert crews were 10 times as likely as novice crews to choose new sails, and for each type of crew, new sails were responsible for a lower finishing rate.'
         mistake: |-
-          The rates are compared correctly, but “resulted in” claims a cause. Novice crews chose their own sails, so the two novice groups may differ in other ways.
+          The factor is right, but comparing crews of the same type accounts only for experience. Crews that chose new sails may differ in other ways, such as their boats.
     rationale: |-
-      Compare rates, not counts. Overall, 60 of the 100 boats with new sails finished in time, against 45 of the 100 with old sails.
-      Now compare new with old sails among experts, then among novices:
-      \[\frac{56}{80} = 70\% < \frac{17}{20} = 85\%\]
-      \[\frac{4}{20} = 20\% < \frac{28}{80} = 35\%\]
-      The direction reverses because most new sails belonged to experts, who finished more often with either kind. Since the crews chose their sails, all of these comparisons are associations, and none shows a cause.
+      Each percent in the last row is a weighted average of the two above it, so it reveals the mix of crews. Let \(x\) and \(y\) be the fractions of the new-sail and old-sail crews that were expert.
+      \[70x + 20(1 - x) = 60\]
+      \[85y + 35(1 - y) = 45\]
+      So \(x = 0.8\) and \(y = 0.2\). New sails were chosen by 40 expert and 10 novice crews, and old sails by 60 expert and 240 novice crews. Compare the share of each type that chose new sails.
+      \[\frac{40}{100} \div \frac{10}{250} = 10\]
+      For each type of crew, the finishing rate was lower with new sails. The sails weren’t assigned at random, so this shows an association, not a cause.
 
   - id: esc-013
     difficulty: easy

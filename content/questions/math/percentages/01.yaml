@@ -428,29 +428,29 @@ questions:
     topic: reverse-discount-and-tax
     context: true
     stem: |-
-      Tomas bought a fountain pen at 25% off its list price. He also paid an 8% sales tax on the discounted price and an untaxed engraving fee of $9.50. The total amount he paid was $22.80 less than the pen’s list price. What was the list price of the pen?
+      Tomas and Lena bought fountain pens with the same list price. Tomas received a discount of \(p\%\) and paid an 8% sales tax on the discounted price. Lena received a discount of \(2p\%\) and paid a 5% sales tax on the discounted price. The total Tomas paid was 80% greater than the total Lena paid and was $40.26 less than the list price. What was the list price of each pen?
     choices:
-      - text: '$120.00'
+      - text: '$124.74'
         mistake: |-
-          This sets 19% of the list price equal to $22.80 and leaves out the engraving. Before the fee was added, Tomas was $32.30 below the list price.
-      - text: '$129.20'
+          This is the total Tomas paid after his 30% discount and 8% tax. The list price is $40.26 more than that total.
+      - text: '$134.20'
         mistake: |-
-          This sets 25% of the list price equal to $32.30 and leaves out the tax, which takes back part of what the discount saved.
-      - text: '$170.00'
+          This finds \(p = 30\) but sets 30% of the list price equal to $40.26. The tax takes back part of the discount, so Tomas’s total is only 24.4% below the list price.
+      - text: '$165.00'
         correct: true
-      - text: '$190.00'
+      - text: '$183.00'
         mistake: |-
-          This combines 25% off and 8% tax into 17% off. The tax is charged on the discounted price, so the pen actually costs 19% less than its list price.
-    check: 'answer - (answer * (1 - 25/100) * (1 + 8/100) + 9.5) == 22.8'
+          This combines 30% off and 8% tax into 22% off, and divides $40.26 by 0.22. The tax is 8% of the discounted price, not of the list price.
+    check: 'firstTotal = answer - 40.26; rate = 1 - firstTotal / (1.08 * answer); firstTotal == 1.8 * answer * (1 - 2*rate) * 1.05'
     rationale: |-
-      Let \(x\) be the list price, in dollars. The tax acts on the discounted price, so multiply the two multipliers to get the cost of the pen itself.
-      \[1.08(0.75x) = 0.81x\]
-      The $22.80 is not what Tomas paid; it is how far his total fell below \(x\). Write that total in two ways.
-      \[0.81x + 9.50 = x - 22.80\]
-      Collect the \(x\)-terms on one side, and divide.
-      \[32.30 = 0.19x\]
-      \[x = 170\]
-      The list price was $170.
+      Let \(L\) be the list price and \(r = \frac{p}{100}\). Tomas paid \(1.08(1 - r)L\), and Lena paid \(1.05(1 - 2r)L\). His total is 1.8 times hers, and \(1.8(1.05) = 1.89\). Dividing both totals by \(L\) leaves only one unknown.
+      \[1.08(1 - r) = 1.89(1 - 2r)\]
+      \[2.7r = 0.81\]
+      \[r = 0.3\]
+      So Tomas paid \(1.08(0.7)L\), or \(0.756L\). The $40.26 is the gap between the list price and this total.
+      \[L - 0.756L = 40.26\]
+      \[L = \frac{40.26}{0.244} = 165\]
+      Calculator: enter the first equation with \(x\) in place of \(r\) to find the discount rate.
 
   - id: pct-019
     difficulty: easy

@@ -328,26 +328,28 @@ questions:
     topic: reverse-conditional-percents
     context: true
     stem: |-
-      Each poster in an order was printed on either an older press or a newer press. Smudges appear on 8% of the posters from the older press, on 3% of the posters from the newer press, and on 4.5% of all the posters in the order. If a smudged poster from the order is selected at random, what is the probability that it was printed on the older press?
+      Each poster in an order was printed on either an older press or a newer press, and 12% of all the posters are smudged. The percent of the older press’s posters that are smudged is 3 times the percent of the newer press’s posters that are smudged. If a smudged poster is selected at random, the probability that it was printed on the older press is \(\frac{2}{3}\). If a poster that is <u>not</u> smudged is selected at random, what is the probability that it was printed on the newer press?
     choices:
-      - text: '\(\frac{3}{10}\)'
+      - text: '\(\frac{14}{25}\)'
         mistake: |-
-          This is the older press’s share of all the posters. That press smudges more often, so its share of the smudged posters is larger.
-      - text: '\(\frac{7}{15}\)'
+          This is the share of the whole order, 56 of every 100, that is both unsmudged and from the newer press. The selection is made from only the 88 unsmudged posters.
+      - text: '\(\frac{3}{5}\)'
         mistake: |-
-          This is the probability that a smudged poster came from the newer press. That press printed most of the posters but slightly fewer than half of the smudged ones.
-      - text: '\(\frac{8}{15}\)'
+          This is the newer press’s share of all the posters. That press smudges less often, so its share of the unsmudged posters is larger.
+      - text: '\(\frac{7}{11}\)'
         correct: true
-      - text: '\(\frac{8}{11}\)'
+      - text: '\(\frac{14}{15}\)'
         mistake: |-
-          This divides 8 by \(8 + 3\), which assumes the presses printed equal numbers of posters. If they had, the overall rate would be 5.5%, not 4.5%.
-    check: 'share = answer*0.045/0.08; 0.08*share + 0.03*(1 - share) == 0.045'
+          This reverses the condition. It is 56 out of 60, the probability that a poster from the newer press is not smudged.
+    check: 'olderSmudged = 12*2/3; newerSmudged = 12 - olderSmudged; newerTotal = answer*(100 - 12) + newerSmudged; olderSmudged/(100 - newerTotal) == 3*newerSmudged/newerTotal'
     rationale: |-
-      First find how the order was split. Let \(x\) be the fraction printed on the older press. The overall percent is a weighted average of the two percents.
-      \[8x + 3(1 - x) = 4.5\]
-      \[x = 0.3\]
-      Now picture an order of 1,000 posters. The older press printed 300 of them, and 8% of those, or 24, are smudged. In the whole order, 4.5%, or 45, are smudged. The selection is made only from those 45.
-      \[\frac{24}{45} = \frac{8}{15}\]
+      Picture an order of 100 posters. Of the 12 smudged ones, \(\frac{2}{3}\), or 8, came from the older press, and 4 came from the newer press.
+      If the newer press printed \(n\) posters, the older press printed \(100 - n\). Use the comparison of their smudge rates to find \(n\).
+      \[\frac{8}{100 - n} = 3 \cdot \frac{4}{n}\]
+      \[8n = 1{,}200 - 12n\]
+      \[n = 60\]
+      The selection is made from the 88 unsmudged posters, and the newer press printed \(60 - 4\), or 56, of them.
+      \[\frac{56}{88} = \frac{7}{11}\]
 
   - id: prb-016
     difficulty: hard

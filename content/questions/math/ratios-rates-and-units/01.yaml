@@ -351,7 +351,7 @@ questions:
     choices:
       - text: '13.5'
         mistake: |-
-          This keeps the total at 48 ounces while raising the green tea from 18 to 28.8 ounces. Adding the second blend increases the total weight too.
+          This adds enough of the second blend to raise the green tea from 18 to 28.8 ounces, which is three-fifths of 48. But the total weight doesn’t stay at 48 ounces.
       - text: '27'
         mistake: |-
           This would work if pure green tea were added, leaving the mint at 30 ounces. The second blend is one-fifth mint, so the mint increases as well.
