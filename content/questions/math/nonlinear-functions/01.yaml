@@ -579,6 +579,7 @@ questions:
       The positive solution is \(k = 2\), so \(f\) is least when its input is 6. Inside \(g\), the input to \(f\) is \(x + 11\).
       \[r + 11 = 6\]
       \[r = -5\]
+      Calculator: enter \(f(x) = x^2 - 6kx + 10k\) and \(y = 7 - 2f(x + 11)\). Move the slider through positive values of \(k\) until the second graph’s maximum is 39. That happens at \(k = 2\), with the vertex at \((-5, 39)\).
 
   - id: nlf-025
     difficulty: easy

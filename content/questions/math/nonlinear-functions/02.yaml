@@ -136,8 +136,7 @@ questions:
     difficulty: easy
     topic: nonlinear-table-choice
     stem: |-
-      \[f(x) = 2x^2 + 3\]
-      Which table gives three values of \(x\) and their corresponding values of \(f(x)\) for the given function?
+      For the function \(f\), each output is 3 more than twice the square of its input. Which table shows three values of this function?
     choices:
       - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[1, 5], [2, 11], [3, 21]]}
         correct: true
@@ -146,12 +145,12 @@ questions:
           These values come from doubling \(x\) instead of squaring it. The two operations agree at \(x = 2\), but \(3^2\) is 9, not 6.
       - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[1, 7], [2, 19], [3, 39]]}
         mistake: |-
-          These are values of \((2x)^2 + 3\). The exponent applies only to \(x\), so square first and multiply by 2 afterward.
+          These are values of \((2x)^2 + 3\). “Twice the square” means that you square the input first and multiply by 2 afterward.
       - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[1, 8], [2, 14], [3, 24]]}
         mistake: |-
-          These are values of \(2(x^2 + 3)\), which adds 3 before doubling. In the given function, only the squared term is multiplied by 2.
+          These are values of \(2(x^2 + 3)\), which adds 3 before doubling. In the description, only the square is doubled, and the 3 is added last.
     rationale: |-
-      Every table uses the inputs 1, 2, and 3, so substitute those into the function. Follow the order of operations: square the input, multiply by 2, and add 3 last.
+      Translate the description first: square the input, double the result, and add 3 last. That gives \(f(x) = 2x^2 + 3\). Every table uses the inputs 1, 2, and 3, so substitute those.
       \[f(1) = 2(1) + 3 = 5\]
       \[f(2) = 2(4) + 3 = 11\]
       \[f(3) = 2(9) + 3 = 21\]
@@ -203,6 +202,7 @@ questions:
       The factors show that \(g(x)\) is 0 at \(x = -2\) and at \(x = 3\). The remaining input gives
       \[g(0) = (-3)(2) = -6\]
       So the outputs for \(-2\), 0, and 3 are 0, \(-6\), and 0.
+      Calculator: enter \(f(x) = (x - 1)(x + 4)\) and \(g(x) = f(x - 2)\). Then enter \(g(3)\), which is 0. Only one table has that row.
 
   - id: nlf-034
     difficulty: medium
@@ -500,6 +500,7 @@ questions:
       The new graph meets the \(y\)-axis where \(x = 0\), so substitute 0 and keep the sign of the cube.
       \[y = 2(-27) + 5 = -49\]
       This is the point \((-2, -49)\) of the original graph after it has moved.
+      Calculator: enter \(p(x) = 2(x - 1)^3 + 5\) and \(y = p(x - 2)\), and read the second graph’s \(y\)-intercept from Marked points.
 
   - id: nlf-046
     difficulty: medium
@@ -532,31 +533,30 @@ questions:
   - id: nlf-047
     difficulty: hard
     topic: quadratic-from-table
-    figure: {kind: table, columns: ['\(x\)', '\(q(x)\)'], rows: [['\(-1\)', '\(k\)'], ['\(2\)', '\(k + 30\)'], ['\(7\)', '\(k\)'], ['\(9\)', '\(3k\)']]}
+    figure: {kind: table, columns: ['\(x\)', '\(q(x)\)'], rows: [['\(k - 1\)', '\(13\)'], ['\(k\)', '\(3\)'], ['\(k + 3\)', '\(-3\)']]}
     stem: |-
-      Four values of the quadratic function \(q\) are given in the table in terms of a constant \(k\). What is the maximum value of \(q\)?
+      The table gives three values of the quadratic function \(q\), where \(k\) is a constant. The sum of the solutions to \(q(x) = 0\) is \(3k\). What is the value of \(q(0)\)?
     choices:
-      - text: '\(-20\)'
+      - text: '\(13\)'
         mistake: |-
-          This is the value of \(k\), the output at \(x = -1\) and at \(x = 7\). The maximum occurs halfway between those two inputs.
-      - text: '\(10\)'
+          This puts the vertex at \(x = 3k\), which gives \(k = 1\). The vertex is at the average of the two solutions, which is half their sum.
+      - text: '\(27\)'
         mistake: |-
-          This is \(k + 30\), the greatest output in the table. The vertex is at \(x = 3\), an input that the table doesn’t list.
-      - text: '\(12\)'
+          This shifts the sum of the solutions by \(k\) just once, so that \(k + 4 = 3k\) and \(k = 2\). Both solutions shift, so their sum is \(2k + 4\).
+      - text: '\(67\)'
         correct: true
-      - text: '\(32\)'
+      - text: '\(72\)'
         mistake: |-
-          This is \(-2(4)(-4)\), the amount by which the maximum exceeds \(k\). It would be the maximum only if \(-1\) and 7 were zeros of the function.
-    check: 's = flatten(lusolve([[1, -1, 1, -1], [4, 2, 1, -1], [49, 7, 1, -1], [81, 9, 1, -3]], [0, 30, 0, 0])); answer == s[3] - s[2]^2/(4*s[1])'
+          This finds the vertex at \(x = 6\) and evaluates \(2(0 - 6)^2\), as if the vertex were on the \(x\)-axis. Its height, \(-5\), must be added.
+    check: 's = flatten(lusolve([[1, -1, 1], [0, 0, 1], [9, 3, 1]], [13, 3, -3])); k = (-s[2]/s[1])/(3 - 2); answer == s[1]*(0 - k)^2 + s[2]*(0 - k) + s[3]'
     rationale: |-
-      The output is \(k\) at both \(-1\) and 7, so \(q(x) - k\) has those two zeros.
-      \[q(x) = a(x + 1)(x - 7) + k\]
-      In the row for \(x = 2\), the \(k\) cancels and leaves \(a\).
-      \[-15a + k = k + 30\]
-      So \(a = -2\). The row for \(x = 9\) then gives \(k\).
-      \[-2(10)(2) + k = 3k\]
-      So \(k = -20\). The vertex lies halfway between inputs with equal outputs, at \(x = 3\).
-      \[q(3) = -2(4)(-4) - 20 = 12\]
+      Measure each input from \(k\) by letting \(u = x - k\). The middle row shows that the output is 3 when \(u = 0\), so the function has the form \(au^2 + bu + 3\). The other rows have \(u = -1\) and \(u = 3\).
+      \[a - b + 3 = 13\]
+      \[9a + 3b + 3 = -3\]
+      Solving gives \(a = 2\) and \(b = -8\), so the vertex is at \(u = 2\), or \(x = k + 2\). The two solutions are equally far from the vertex, so their sum is twice that.
+      \[2(k + 2) = 3k\]
+      So \(k = 4\), and \(x = 0\) corresponds to \(u = -4\).
+      \[2(-4)^2 - 8(-4) + 3 = 67\]
 
   - id: nlf-048
     difficulty: hard

@@ -370,7 +370,7 @@ questions:
       The graph is a downward-opening parabola with zeros at \(-8\) and 20, and its maximum is halfway between them.
       \[x = \frac{-8 + 20}{2} = 6\]
       The best price is \(8 + 6 = 14\) dollars.
-      Calculator: graph \(y = (8 + x)(200 - 10x)\), find the vertex at \(x = 6\), and add 8.
+      Calculator: graph \(y = (8 + x)(200 - 10x)\), find the maximum at \(x = 6\) in Marked points, and add 8.
 
   - id: nlf-065
     difficulty: hard
@@ -577,27 +577,28 @@ questions:
     difficulty: hard
     topic: exponential-output-ratio
     stem: |-
-      For the function \(g(x) = ab^x\), where \(a\) and \(b\) are positive constants, \(g(n + 3)\) is 56.25% greater than \(g(n - 1)\) for a certain number \(n\). If \(g(n - 4)\) is \(p\%\) less than \(g(n + 2)\), what is the value of \(p\)?
+      The function \(g\) is defined by \(g(x) = ab^x\), where \(a\) and \(b\) are positive constants. The sum of \(g(3)\) and \(g(6)\) is 200% greater than the sum of \(g(1)\) and \(g(4)\). For a certain number \(n\), the product of \(g(n - 1)\) and \(g(n + 5)\) is 2,916. What is the value of \(g(n - 2)\)?
     choices:
-      - text: '48.8'
+      - text: '6'
         correct: true
-      - text: '51.2'
+      - text: '13.5'
         mistake: |-
-          The smaller output is 51.2% of the larger one. The question asks what percent less it is, which is the rest of the 100%.
-      - text: '84.375'
+          This reads “200% greater” as twice as great, so that \(b^2 = 2\) and 54 is divided by 4. Adding 200% to an amount triples it.
+      - text: '18'
         mistake: |-
-          This multiplies 56.25 by \(\frac{6}{4}\), as if percent change were proportional to the change in input. For an exponential function, the factors multiply instead.
-      - text: '95.3125'
+          This divides 54 by 3 just once, which gives \(g(n)\). The factor 3 covers 2 units of input, and \(n - 2\) is 4 units below \(n + 2\).
+      - text: '162'
         mistake: |-
-          This is the percent by which \(g(n + 2)\) is greater than \(g(n - 4)\). A percent decrease is measured against the larger value, so it is a different number.
-    check: 'b = (1 + 56.25/100)^(1/(3 + 1)); b^(-4) == (1 - answer/100)*b^2'
+          This halves 2,916 to get \(g(n + 2)\) and then divides by 9. The product is the square of that middle output, so take its square root instead.
+    check: 'b = sqrt(1 + 200/100); g(x) = answer*b^(x - (7 - 2)); g(3) + g(6) == (1 + 200/100)*(g(1) + g(4)) and g(7 - 1)*g(7 + 5) == 2916'
     rationale: |-
-      The ratio of two outputs depends only on how far apart the inputs are. The inputs \(n + 3\) and \(n - 1\) differ by 4, and 56.25% greater means 1.5625 times as great.
-      \[b^4 = 1.5625\]
-      \[b^2 = 1.25\]
-      The input \(n - 4\) is 6 less than \(n + 2\), so going from the larger output to the smaller divides by \(b^6\).
-      \[\frac{g(n - 4)}{g(n + 2)} = \frac{1}{1.25^3} = 0.512\]
-      The smaller output is 51.2% of the larger, which makes it 48.8% less.
+      Raising an input by 2 multiplies its output by \(b^2\). The inputs 3 and 6 are each 2 more than 1 and 4, so the first sum is \(b^2\) times the second. Being 200% greater means being 3 times as great.
+      \[b^2 = 3\]
+      Next, write out the product and add the exponents. The result is the square of \(ab^{n + 2}\), which is \(g(n + 2)\).
+      \[a^2b^{2n + 4} = 2{,}916\]
+      \[g(n + 2) = \sqrt{2{,}916} = 54\]
+      The input \(n - 2\) is 4 less than \(n + 2\), so divide by \(b^4\), which is 9.
+      \[g(n - 2) = \frac{54}{9} = 6\]
 
   - id: nlf-072
     difficulty: hard
@@ -627,6 +628,7 @@ questions:
       A power of 8 is positive, so \(r = \frac{1}{4}\). Write both sides as powers of 2.
       \[2^{6k} = 2^{-2}\]
       \[k = -\frac{1}{3}\]
+      Calculator: the relationship holds for every input, so use \(x = 0\) and divide by \(a\). Enter \(8^{-2k} - 8^{2k} = \frac{15}{4}\), with each exponent in parentheses, and read the solution.
 
   - id: nlf-073
     difficulty: easy

@@ -5,27 +5,26 @@ questions:
     topic: transformed-polynomial-zeros
     stem: |-
       \[f(x) = (x - 2)(x + 5)(x - 10)\]
-      The function \(f\) is defined by the given equation. What is the sum of the solutions to the equation \(f(x - 4) = 0\)?
+      The function \(g\) is defined by \(g(x) = f(x - k)\), where \(f\) is the given function and \(k\) is a constant. The least solution to \(g(x) = 0\) is 3. What is the greatest solution to \(g(x) = 0\)?
     choices:
-      - text: '\(-5\)'
+      - text: '2'
         mistake: |-
-          This subtracts 4 from each zero of \(f\). The input \(x - 4\) must equal a zero, so each solution is 4 greater than that zero.
-      - text: '7'
+          This finds \(k = 8\) but subtracts it from 10. The input \(x - 8\) must equal 10, so the solution is 8 greater than that zero.
+      - text: '8'
         mistake: |-
-          This is the sum of the solutions to \(f(x) = 0\). Replacing the input with \(x - 4\) changes all three of those solutions.
-      - text: '11'
+          This is the value of \(k\), the distance that the graph moves to the right. It still has to be added to the greatest zero of \(f\).
+      - text: '13'
         mistake: |-
-          This adds 4 to the original sum just once. Each of the three solutions increases by 4, so the sum increases by 12.
-      - text: '19'
+          This treats 3 as the size of the shift and adds it to 10. The least zero moves from \(-5\) to 3, which is a shift of 8.
+      - text: '18'
         correct: true
-    check: 'answer == sum([2, -5, 10] + 4)'
+    check: 'z = [2, -5, 10]; k = 3 - min(z); answer == max(z + k)'
     rationale: |-
-      A product is 0 when one of its factors is 0, so \(f\) gives an output of 0 when its input is 2, \(-5\), or 10. In this equation the input is \(x - 4\), so set that expression equal to each value in turn.
-      \[x - 4 = 2 \text{ gives } x = 6\]
-      \[x - 4 = -5 \text{ gives } x = -1\]
-      \[x - 4 = 10 \text{ gives } x = 14\]
-      Now add the three solutions.
-      \[6 + (-1) + 14 = 19\]
+      The factors show that the zeros of \(f\) are \(-5\), 2, and 10. Replacing \(x\) with \(x - k\) adds \(k\) to every zero and keeps them in the same order. So the least solution, 3, comes from the least zero.
+      \[-5 + k = 3\]
+      \[k = 8\]
+      The greatest solution comes from the greatest zero, moved by the same amount.
+      \[10 + 8 = 18\]
 
   - id: nlf-077
     difficulty: hard
@@ -493,6 +492,7 @@ questions:
       \[\frac{54}{16} = \frac{27}{8} = 1.5^3\]
       So the rate was multiplied by 1.5 three times in 450 minutes, or once every 150 minutes.
       An increase of 125% adds 1.25 times the rate to the rate itself, which is a factor of 2.25, not 1.25. Because \(2.25 = 1.5^2\), that growth takes two of the 150-minute periods, and \(k = 300\).
+      Calculator: enter \(\left(\frac{54}{16}\right)^{x/450} = 2.25\), with the exponent in parentheses, and read the solution, 300.
 
   - id: nlf-097
     difficulty: easy

@@ -270,6 +270,7 @@ questions:
       Many cubic functions share these zeros, so substitute the marked point to find the right one.
       \[4 = a(2)(4)(-1)\]
       \[a = -\frac{1}{2}\]
+      Calculator: enter the point \((2, 4)\) and graph each equation. Only one curve passes through that point.
 
   - id: nlf-111
     difficulty: hard
@@ -527,6 +528,7 @@ questions:
       \[x^2 + 6x + 9 - 4x - 12 + 7\]
       \[g(x) = x^2 + 2x + 4\]
       As a check, the vertex has moved from \((2, 3)\) to \((-1, 3)\), which is 3 units to the left.
+      Calculator: enter the given function and \(y = f(x + 3)\). Then graph each choice to see which one lies on top of the shifted parabola.
 
   - id: nlf-122
     difficulty: medium
@@ -621,3 +623,4 @@ questions:
       With a base between 0 and 1, a smaller exponent gives a greater value. So the maximum of \(q\) is \(a(0.5)^{-2} = 4a\), and the minimum is \(a(0.5)^2 = 0.25a\). Use their difference.
       \[4a - 0.25a = 105\]
       \[a = 28\]
+      Calculator: graph \(y = 0.5^{x^2 - 6x + 7}\), with the exponent in parentheses. From \(x = 1\) to \(x = 4\), its height ranges from 0.25 to 4, so divide 105 by 3.75.

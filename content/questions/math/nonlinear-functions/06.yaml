@@ -41,6 +41,7 @@ questions:
       A negative exponent means a reciprocal, so take the reciprocal of both sides.
       \[b^2 = \frac{1}{9}\]
       The base is positive, so \(b = \frac{1}{3}\). A base of 3 would be right only if the exponent were positive 2.
+      Calculator: enter \(5x^{-2} + 7 = 52\), using \(x\) for the base, and take the positive solution.
 
   - id: nlf-128
     difficulty: medium
@@ -115,6 +116,7 @@ questions:
       \[(x - 12)(x - 48) = 0\]
       The arch is high enough from 12 to 48, a width of 36 feet. Remove the booth’s 5 feet and split the rest between the lanes.
       \[\frac{36 - 5}{2} = 15.5\]
+      Calculator: once you know \(a\), graph \(y = \frac{x(60 - x)}{36}\) and \(y = 16\). Marked points lists the intersections, at \(x = 12\) and \(x = 48\).
 
   - id: nlf-131
     difficulty: hard
@@ -294,6 +296,7 @@ questions:
       Now use the given output to find the remaining constant.
       \[a(0.8)^3 = 96\]
       \[a = \frac{96}{0.512} = 187.5\]
+      Calculator: enter \(1 - x^4 = 1.64(1 - x^2)\), using \(x\) for the base. The only solution between 0 and 1 is 0.8.
 
   - id: nlf-138
     difficulty: easy
@@ -394,6 +397,7 @@ questions:
       \[g(x) = 4 - 2|x - 3|\]
       A positive factor can move inside the bars, as long as it multiplies both terms there.
       \[g(x) = 4 - |2x - 6|\]
+      Calculator: graph each equation and look for the one with its vertex at \((3, 4)\) and zeros at 1 and 5.
 
   - id: nlf-141
     difficulty: medium
