@@ -4,26 +4,25 @@ questions:
     difficulty: easy
     topic: linear-function-table-choice
     stem: |-
-      \[f(x) = 7 - 3x\]
-      Each table lists three inputs. Which table shows the correct outputs of the given function \(f\) for those inputs?
+      Which table could show four values of a linear function \(f\)?
     choices:
-      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[0, 0], [2, 8], [4, 16]]}
+      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[1, 2], [2, 4], [3, 8], [4, 16]]}
         mistake: |-
-          These outputs come from simplifying \(7 - 3x\) to \(4x\). A constant and an \(x\)-term are not like terms, so multiply by 3 before subtracting.
-      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[0, 7], [2, 1], [4, '\(-5\)']]}
+          These outputs double from row to row, which is an exponential pattern. The amounts added are 2, 4, and 8, so the rate of change isn’t constant.
+      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[1, 17], [2, 13], [3, 9], [4, 5]]}
         correct: true
-      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[0, 7], [2, 4], [4, 1]]}
+      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[1, 3], [2, 4], [3, 6], [4, 9]]}
         mistake: |-
-          These outputs fall by 3 from row to row. But the inputs rise by 2 each time, so the outputs should fall by 6.
-      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[0, 7], [2, 13], [4, 19]]}
+          These outputs rise by 1, then 2, then 3. That is a regular pattern, but a linear function must change by the same amount at every step.
+      - figure: {kind: table, columns: ['\(x\)', '\(f(x)\)'], rows: [[1, 24], [2, 12], [3, 8], [4, 6]]}
         mistake: |-
-          These outputs fit \(7 + 3x\). The given function subtracts \(3x\), so its outputs get smaller as the inputs get larger.
+          Each input and its output multiply to 24, but a constant product isn’t a constant rate. The outputs fall by 12, then 4, then 2.
     rationale: |-
-      A table represents a function only if every row fits the rule. All four tables use the inputs 0, 2, and 4, so substitute each one, multiplying before you subtract.
-      \[f(0) = 7 - 3(0) = 7\]
-      \[f(2) = 7 - 3(2) = 1\]
-      \[f(4) = 7 - 3(4) = -5\]
-      The correct table lists 7, 1, and \(-5\). Check more than one row, because different functions can share a single output.
+      A linear function changes by the same amount each time its input goes up by 1. The inputs in every table go up by 1, so subtract each output from the next and look for equal differences.
+      \[13 - 17 = -4\]
+      \[9 - 13 = -4\]
+      \[5 - 9 = -4\]
+      The outputs 17, 13, 9, and 5 fall by 4 at every step, so they fit a linear function with slope \(-4\).
 
   - id: lfn-052
     difficulty: hard
@@ -188,27 +187,28 @@ questions:
     topic: offset-model-interpretation
     context: true
     stem: |-
-      \[M(t) = 62 - 3\left(\frac{t}{40} - 2\right)\]
-      The function \(M\) models the mass, in kilograms, of a batch of tea leaves \(t\) minutes after the leaves began drying at 9:00 a.m., where \(0 \le t \le 180\). Which statement is true according to the model?
+      \[M(t) = a - b\left(\frac{t}{40} - 2\right)\]
+      The function \(M\) models the mass, in kilograms, of a batch of tea leaves \(t\) minutes after the leaves begin drying, where \(a\) and \(b\) are positive constants. When drying begins, water makes up 75% of the mass of the leaves, and the leaves lose only water as they dry. According to the model, which expression gives the number of hours of drying after which water makes up 60% of the mass of the leaves?
     choices:
-      - text: 'The mass is 62 kilograms at 9:00 a.m. and decreases by 4.5 kilograms per hour.'
+      - text: '\(\frac{a}{10b}\)'
         mistake: |-
-          The rate is right, but 62 is not the starting mass. At \(t = 0\) the parentheses equal \(-2\), so the mass at 9:00 a.m. is 68 kilograms.
-      - text: 'The mass is 62 kilograms at 11:00 a.m. and decreases by 3 kilograms per hour.'
+          This takes \(a\) as the starting mass and removes 15% of it. The starting mass is \(a + 2b\), and the 60% applies to the lighter, partly dried leaves.
+      - text: '\(\frac{a}{4b}\)'
         mistake: |-
-          This reads \(\frac{t}{40}\) as a number of hours. It counts 40-minute periods, so the 2 stands for 80 minutes and the 3 kilograms are lost every 40 minutes.
-      - text: 'The mass is 62 kilograms at 10:20 a.m. and decreases by 2 kilograms per hour.'
+          The leaves do lose \(\frac{3}{8}\) of their starting mass, but \(a\) is the mass at \(t = 80\). At \(t = 0\), the mass is \(a + 2b\).
+      - text: '\(\frac{a + 2b}{10b}\)'
         mistake: |-
-          The time is right, but this multiplies 3 by \(\frac{40}{60}\). An hour is longer than 40 minutes, so the hourly loss must be greater than 3 kilograms.
-      - text: 'The mass is 62 kilograms at 10:20 a.m. and decreases by 4.5 kilograms per hour.'
+          This subtracts 60% from 75% and removes 15% of the starting mass. The total shrinks too, so water would still be \(\frac{60}{85}\) of it, or about 71%.
+      - text: '\(\frac{a + 2b}{4b}\)'
         correct: true
+    check: 'getMass(t) = a - b*(t/40 - 2); dryMass = (1 - 0.75)*getMass(0); abs((getMass(60*answer) - dryMass)/getMass(60*answer) - 0.6) < 1e-9'
     rationale: |-
-      Factor \(\frac{1}{40}\) out of the parentheses to put the model in point-slope form.
-      \[M(t) = 62 - \frac{3}{40}(t - 80)\]
-      The mass is 62 kilograms when the parentheses equal zero, at \(t = 80\). Eighty minutes after 9:00 a.m. is 10:20 a.m.
-      The slope shows a loss of \(\frac{3}{40}\) kilogram per minute. Multiply by 60 to convert it to an hourly loss.
-      \[\frac{3}{40}(60) = 4.5\]
-      So the leaves lose 4.5 kilograms each hour.
+      The starting mass is \(M(0) = a + 2b\), not \(a\). The leaves lose \(b\) kilograms every 40 minutes, which is \(1.5b\) kilograms per hour.
+      The two percents describe different totals, so track the part that isn’t water, which never changes. It is 25% of the starting mass and 40% of the final mass \(F\).
+      \[0.4F = 0.25(a + 2b)\]
+      \[F = \frac{5}{8}(a + 2b)\]
+      So the leaves must lose \(\frac{3}{8}\) of their starting mass. Divide that loss by the hourly rate.
+      \[\frac{3(a + 2b)}{8(1.5b)} = \frac{a + 2b}{4b}\]
 
   - id: lfn-060
     difficulty: hard
@@ -362,6 +362,7 @@ questions:
       \[t = 15\]
       The question asks for the difference in depth at that time, so evaluate both functions and subtract.
       \[127.5 - 85 = 42.5\]
+      Calculator: graph \(y = 7.5x + 15\) and \(y = 1.5(2.5x + 47.5)\). They intersect at \((15, 127.5)\), which gives the time and the depth in paddy P.
 
   - id: lfn-066
     difficulty: hard

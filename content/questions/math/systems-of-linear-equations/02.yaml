@@ -46,6 +46,7 @@ questions:
       \[c = 28\]
       The first equation then gives \(15p = 90\), so \(p = 6\). The question asks for the difference in price.
       \[28 - 6 = 22\]
+      Calculator: graph \(20x + 15y = 650\) and \(35x + 30y = 1160\), and subtract the coordinates of the intersection, \((28, 6)\).
 
   - id: sys-028
     difficulty: medium
@@ -103,6 +104,7 @@ questions:
       \[\frac{3}{2}d - \frac{2}{3}d = 150\]
       \[\frac{5}{6}d = 150\]
       \[d = 180\]
+      Calculator: graph the two quartz equations with \(x\) for \(p\), \(x + 150\) for \(q\), and \(y\) for \(d\). Zoom out to the intersection, \((120, 180)\).
 
   - id: sys-030
     difficulty: hard
@@ -121,6 +123,7 @@ questions:
       So \(b = 150\) and \(a = 250\). Now find all the oil that the lavender contained, and take away what was extracted.
       \[0.015(250) + 0.025(150) = 7.5\]
       \[7.5 - 5.25 = 2.25\]
+      Calculator: graph the first two equations with \(x\) for \(a\) and \(y\) for \(b\). Zoom out to the intersection, \((250, 150)\), and finish from there.
 
   - id: sys-031
     difficulty: easy
@@ -329,6 +332,7 @@ questions:
       \[3y = 2x - 4\]
       \[2x - 3y = 4\]
       Multiplying this by 3 gives \(6x - 9y = 12\), which is exactly the first equation. The two equations describe one line, and each of its infinitely many points satisfies both.
+      Calculator: graph both equations as written. One line covers the other exactly.
 
   - id: sys-039
     difficulty: medium
@@ -541,7 +545,7 @@ questions:
       Double the second equation and subtract the first to eliminate \(x\).
       \[20y = 320\]
       So \(y = 16\). Then \(10x = 700 - 400\), so \(x = 30\). The workshop made \(30 + 16 = 46\) sensors.
-      Calculator: graph both equations and add the coordinates of the intersection.
+      Calculator: graph both equations, typing 1080 without a comma, and add the coordinates of the intersection.
 
   - id: sys-047
     difficulty: hard
@@ -574,6 +578,7 @@ questions:
       \[30y + 30y = 1{,}560\]
       So \(y = 26\) and \(x = 39\). Now total the helium for both sizes.
       \[2(39) + 5(26) = 208\]
+      Calculator: graph \(2x + 5y = 3.2(x + y)\) and \(20x + 30y = 1560\) to get both counts from the intersection, \((39, 26)\).
 
   - id: sys-048
     difficulty: hard
@@ -583,20 +588,21 @@ questions:
       kind: table
       title: Hours needed per survey
       columns: [Type of survey, Fieldwork, Drafting]
-      rows: [[Boundary, 6, 5], [Elevation, 10, 12]]
+      rows: [[Boundary, 6, '\(k\)'], [Elevation, 10, '\(k + 6\)']]
     stem: |-
-      The table shows the hours of work a land surveying firm needs for each of its two types of surveys. The surveys it completed in May required a total of 240 hours of fieldwork. In June, the firm completed 50% more boundary surveys and 25% fewer elevation surveys than in May, and the June surveys required a total of 258 hours of drafting. How many hours of fieldwork did the June surveys require?
-    answers: ['270']
-    check: 's = lusolve([[6, 10], [5*1.5, 12*0.75]], [240, 258]); answer == 6*1.5*s[1, 1] + 10*0.75*s[2, 1]'
+      The table shows the hours of work a land surveying firm needs for each of its two types of surveys, where \(k\) is a constant. In May, the firm completed at least one survey of each type, and these surveys required a total of 240 hours of fieldwork and \(d\) hours of drafting. More than one combination of boundary and elevation surveys would give these same two totals. What is the greatest possible number of hours of drafting that the elevation surveys completed in May required?
+    answers: ['315']
+    check: 'k = 6*6/(10 - 6); computeDraftingHours(y) = (240 - 10*y >= 6 and mod(240 - 10*y, 6) == 0) ? (k + 6)*y : 0; answer == max(map(1:24, computeDraftingHours))'
     rationale: |-
-      The two totals describe different months, so write both in terms of May’s counts: \(x\) boundary surveys and \(y\) elevation surveys. June’s counts are \(1.5x\) and \(0.75y\).
+      With \(x\) boundary surveys and \(y\) elevation surveys, each column gives an equation.
       \[6x + 10y = 240\]
-      \[5(1.5x) + 12(0.75y) = 258\]
-      Multiply the first equation by 5 and the second by 4 so that the \(x\)-terms match.
-      \[30x + 50y = 1{,}200\]
-      \[30x + 36y = 1{,}032\]
-      Subtracting gives \(14y = 168\), so \(y = 12\) and \(x = 20\). In June, then, there were 30 boundary surveys and 9 elevation surveys. Total their fieldwork.
-      \[6(30) + 10(9) = 270\]
+      \[kx + (k + 6)y = d\]
+      A linear system with more than one solution is one line written twice, so the coefficients are proportional.
+      \[\frac{k}{6} = \frac{k + 6}{10}\]
+      So \(k = 9\), and each elevation survey takes 15 hours of drafting. Now make \(y\) as large as possible in the fieldwork equation.
+      \[y = 24 - \frac{3}{5}x\]
+      Both counts are positive integers, so \(x\) must be a multiple of 5. The least is \(x = 5\), which gives \(y = 21\).
+      \[15(21) = 315\]
 
   - id: sys-049
     difficulty: easy

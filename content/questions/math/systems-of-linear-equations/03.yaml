@@ -10,36 +10,27 @@ questions:
       y: {min: -4, max: 7, step: 1}
       curves: [{y: '-2/3*x + 4'}, {y: '4/3*x - 2'}]
     stem: |-
-      The two lines shown are the graphs of the equations in which of the following systems?
-    choices:
-      - text: |-
-          \(3x + 2y = 12\)
-          \(4x - 3y = 6\)
-        mistake: |-
-          The rising line is right, but the other equation switches the intercepts. The graph of \(3x + 2y = 12\) passes through \((4, 0)\) and \((0, 6)\).
-      - text: |-
-          \(3x + 2y = 12\)
-          \(3x - 4y = 8\)
-        mistake: |-
-          This reads both slopes as run over rise. These equations have slopes of \(-\frac{3}{2}\) and \(\frac{3}{4}\), and neither is true at the intersection point \((3, 2)\).
-      - text: |-
-          \(2x + 3y = 12\)
-          \(4x - 3y = 6\)
-        correct: true
-      - text: |-
-          \(2x + 3y = 12\)
-          \(3x - 4y = 8\)
-        mistake: |-
-          Both \(y\)-intercepts match the graph, but \(3x - 4y = 8\) has a slope of \(\frac{3}{4}\). The rising line goes up 4 units for every 3 units across.
-    check: 'x = (4 + 2)/((6 + 2)/6 - (0 - 4)/6); satisfies({x: x, y: 4 - 4/6*x})'
-    rationale: |-
-      Read a slope and a \(y\)-intercept for each line. The falling line passes through \((0, 4)\) and \((6, 0)\), and the rising line passes through \((0, -2)\) and \((3, 2)\):
-      \[y = -\frac{2}{3}x + 4\]
-      \[y = \frac{4}{3}x - 2\]
-      Multiply each equation by 3 and collect the variables on one side to match the choices:
-      \[2x + 3y = 12\]
       \[4x - 3y = 6\]
-      As a check, the intersection point \((3, 2)\) satisfies both equations.
+      \[ax + by = 60\]
+      The two lines shown are the graphs of the equations in the given system, where \(a\) and \(b\) are constants. What is the value of \(a\)?
+    choices:
+      - text: '2'
+        mistake: |-
+          The falling line can be written as \(2x + 3y = 12\), but the given equation has 60 on the right. Every term must be multiplied by 5.
+      - text: '6'
+        mistake: |-
+          The falling line crosses the \(x\)-axis at 6, but an intercept is not a coefficient. Substituting \((6, 0)\) gives \(6a = 60\).
+      - text: '10'
+        correct: true
+      - text: '40'
+        mistake: |-
+          This multiplies the first equation by 10, so both equations would describe the rising line. The second equation has to describe the other line.
+    check: 'solution = lusolve([[0, 4], [6, 0]], [60, 60]); answer == solution[1, 1]'
+    rationale: |-
+      First decide which line belongs to which equation. The point \((0, -2)\) satisfies \(4x - 3y = 6\), so that equation is the rising line. The falling line must be \(ax + by = 60\).
+      Any point on the falling line satisfies its equation. Choose the \(x\)-intercept, \((6, 0)\), because it removes \(b\).
+      \[a(6) + b(0) = 60\]
+      \[a = 10\]
 
   - id: sys-052
     difficulty: hard
@@ -572,25 +563,33 @@ questions:
     difficulty: easy
     topic: check-system-pair
     stem: |-
-      At what point do the lines \(x = -4\) and \(2x + y = 1\) intersect in the \(xy\)-plane?
+      For which system of equations is \((4, -1)\) the solution \((x, y)\)?
     choices:
-      - text: '\((-4, -7)\)'
+      - text: |-
+          \(x + y = 3\)
+          \(2x + y = 2\)
         mistake: |-
-          This subtracts 8 from 1 when solving \(-8 + y = 1\). To undo the \(-8\), add 8 to both sides, which gives a positive value of \(y\).
-      - text: '\((-4, 9)\)'
+          Both equations are true for \((-1, 4)\), which reverses the coordinates. With \(x = 4\) and \(y = -1\), the value of \(2x + y\) is 7.
+      - text: |-
+          \(x + y = 3\)
+          \(2x - y = 9\)
         correct: true
-      - text: '\((-4, 5)\)'
+      - text: |-
+          \(x - y = 3\)
+          \(2x - y = 7\)
         mistake: |-
-          This leaves out the coefficient 2 and solves \(-4 + y = 1\). The term \(2x\) equals \(-8\) when \(x\) is replaced with \(-4\).
-      - text: '\((9, -4)\)'
+          This drops the negative sign and uses \(y = 1\). Subtracting \(-1\) adds 1, so the left sides equal 5 and 9 rather than 3 and 7.
+      - text: |-
+          \(x - y = 5\)
+          \(2x + y = 9\)
         mistake: |-
-          This lists the coordinates in reverse order. Every point on the line \(x = -4\) has \(-4\) as its first coordinate, not as its second.
-    check: 'answer[1] == -4 and 2*answer[1] + answer[2] == 1'
+          The pair satisfies the first equation, but a solution must satisfy both. The left side of the second equation is \(8 + (-1)\), or 7.
+    check: 'satisfies({x: 4, y: -1})'
     rationale: |-
-      The point of intersection must satisfy both equations. The first equation already gives its \(x\)-coordinate, so substitute \(-4\) for \(x\) in the second equation and solve for \(y\):
-      \[2(-4) + y = 1\]
-      \[y = 9\]
-      An ordered pair lists \(x\) first and \(y\) second, so the lines intersect at \((-4, 9)\).
+      A solution makes both equations in a system true, so substitute 4 for \(x\) and \(-1\) for \(y\). Use parentheses to keep track of the negative sign.
+      \[4 + (-1) = 3\]
+      \[2(4) - (-1) = 9\]
+      The pair satisfies both \(x + y = 3\) and \(2x - y = 9\). Always test the second equation too, since a pair can satisfy one equation and fail the other.
 
   - id: sys-074
     difficulty: hard
@@ -620,6 +619,7 @@ questions:
       \[0.95a = 760\]
       Then \(a = 800\). That is last year’s count, so apply the decrease to find this year’s:
       \[0.85(800) = 680\]
+      Calculator: graph \(1.2x + 0.85y = 1.06(x + y)\) and \(1.2x - 0.85y = 760\). Zoom out to the intersection, \((1200, 800)\), and multiply 800 by 0.85.
 
   - id: sys-075
     difficulty: hard
@@ -638,3 +638,4 @@ questions:
       \[0.8d = 152\]
       So \(d = 190\), and the first equation gives \(b = 160\). Sunday’s number of box kites is
       \[0.6(160) = 96\]
+      Calculator: graph the two equations with \(x\) for \(d\) and \(y\) for \(b\). Zoom out to the intersection, \((190, 160)\), and multiply 160 by 0.6.

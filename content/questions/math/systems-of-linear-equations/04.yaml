@@ -5,30 +5,27 @@ questions:
     topic: percent-change-system
     context: true
     stem: |-
-      Volunteers count sea turtle nests on two beaches each year. From last year to this year, the number of nests increased by 25% on the north beach and decreased by 10% on the south beach, and the total number of nests on the two beaches increased by 4%. This year, the south beach has 24 more nests than the north beach. How many nests does the north beach have this year?
+      Volunteers count sea turtle nests on two beaches each year. Last year, the north beach had 80 more nests than the south beach. From last year to this year, the number of nests increased by \(p\%\) on the north beach and decreased by \(p\%\) on the south beach, and the total number of nests on the two beaches increased by 20. This year, the north beach has 3 times as many nests as the south beach. How many nests does the north beach have this year?
     choices:
-      - text: '60'
+      - text: '150'
         mistake: |-
-          This applies the difference of 24 to last year’s counts, making them 48 and 72. The difference describes this year, after the percent changes.
-      - text: '240'
+          This applies “3 times as many” to last year’s counts, making them 120 and 40, and then increases 120 by 25%. That comparison describes this year.
+      - text: '180'
         mistake: |-
           This is the number of nests on the north beach last year. It must still be increased by 25% to give this year’s count.
-      - text: '300'
+      - text: '225'
         correct: true
-      - text: '324'
+      - text: '300'
         mistake: |-
-          This is the number of nests on the south beach this year, 90% of 360. The north beach has 24 fewer nests than that.
-    check: 'answer + (answer + 24) == 1.04*(answer/1.25 + (answer + 24)/0.9)'
+          This is the total for both beaches this year. The north beach has 3 of every 4 of those nests, and the south beach has the other 75.
+    check: 'previousTotal = answer + answer/3 - 20; previousNorth = (previousTotal + 80)/2; previousSouth = previousNorth - 80; abs((answer/previousNorth - 1) - (1 - (answer/3)/previousSouth)) < 1e-9'
     rationale: |-
-      The percents apply to last year’s counts, so call those \(x\) for the north beach and \(y\) for the south beach. This year’s counts add to 104% of last year’s total.
-      \[1.25x + 0.9y = 1.04(x + y)\]
-      Collecting like terms gives \(0.21x = 0.14y\), so \(y = 1.5x\). The difference of 24 uses this year’s counts.
-      \[0.9y - 1.25x = 24\]
-      Substitute \(1.5x\) for \(y\).
-      \[1.35x - 1.25x = 24\]
-      \[x = 240\]
-      That is last year’s count, so this year the north beach has \(1.25(240) = 300\) nests.
-      Calculator: graph the first two equations, find the intersection \((240, 360)\), and multiply 240 by 1.25.
+      Let \(x\) and \(y\) be last year’s counts on the north and south beaches, and let \(r\) be \(p\%\) written as a decimal. The north beach gained \(rx\) nests and the south beach lost \(ry\), so factor the change in the total.
+      \[r(x - y) = 20\]
+      You know that \(x - y = 80\), so \(r = 0.25\). Now compare this year’s counts, writing \(y + 80\) for \(x\).
+      \[1.25(y + 80) = 3(0.75y)\]
+      \[y = 100\]
+      Last year the north beach had 180 nests, so this year it has \(1.25(180) = 225\).
 
   - id: sys-077
     difficulty: easy
