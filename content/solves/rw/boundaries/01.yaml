@@ -53,9 +53,9 @@ bnd-006:
     authoredDifficulty: medium
     ratedDifficulty: easy
 bnd-007:
-  hash: 77092e
+  hash: 2173ae
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -134,9 +134,9 @@ bnd-015:
     authoredDifficulty: medium
     ratedDifficulty: medium
 bnd-016:
-  hash: 0d3ba3
+  hash: 0900eb
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -197,9 +197,9 @@ bnd-022:
     authoredDifficulty: medium
     ratedDifficulty: medium
 bnd-023:
-  hash: 376c02
+  hash: 3d1a91
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -125,9 +125,9 @@ bnd-064:
     authoredDifficulty: easy
     ratedDifficulty: easy
 bnd-065:
-  hash: dadb21
+  hash: b57161
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -152,9 +152,9 @@ bnd-067:
     authoredDifficulty: medium
     ratedDifficulty: easy
 bnd-068:
-  hash: 0b2a1e
+  hash: 2b76b3
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -170,9 +170,9 @@ bnd-069:
     authoredDifficulty: easy
     ratedDifficulty: easy
 bnd-070:
-  hash: f51016
+  hash: 59e94b
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -44,9 +44,9 @@ bnd-080:
     authoredDifficulty: medium
     ratedDifficulty: medium
 bnd-081:
-  hash: 65a05e
+  hash: dc07d0
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -134,9 +134,9 @@ bnd-090:
     authoredDifficulty: easy
     ratedDifficulty: easy
 bnd-091:
-  hash: d70b4c
+  hash: c92e55
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -179,9 +179,9 @@ bnd-095:
     authoredDifficulty: easy
     ratedDifficulty: easy
 bnd-096:
-  hash: 91a2cf
+  hash: 1fd4e6
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -197,9 +197,9 @@ bnd-097:
     authoredDifficulty: medium
     ratedDifficulty: medium
 bnd-098:
-  hash: "636682"
+  hash: 81bc3e
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -26,7 +26,7 @@ bnd-103:
     authoredDifficulty: easy
     ratedDifficulty: medium
 bnd-104:
-  hash: b50311
+  hash: eb5ae8
   answer: C
   ratedDifficulty: hard
   firstPass:
@@ -71,9 +71,9 @@ bnd-108:
     authoredDifficulty: easy
     ratedDifficulty: medium
 bnd-109:
-  hash: 29c913
+  hash: f9c2e7
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -89,9 +89,9 @@ bnd-110:
     authoredDifficulty: medium
     ratedDifficulty: medium
 bnd-111:
-  hash: f25887
+  hash: "30e869"
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

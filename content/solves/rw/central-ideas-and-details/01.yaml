@@ -53,9 +53,9 @@ cid-006:
     authoredDifficulty: medium
     ratedDifficulty: medium
 cid-007:
-  hash: 0c49de
+  hash: 445cad
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -80,9 +80,9 @@ cid-009:
     authoredDifficulty: medium
     ratedDifficulty: easy
 cid-010:
-  hash: 2fac08
+  hash: ab5681
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -107,9 +107,9 @@ cid-012:
     authoredDifficulty: easy
     ratedDifficulty: easy
 cid-013:
-  hash: 8feb0c
+  hash: 083c84
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -170,9 +170,9 @@ cid-019:
     authoredDifficulty: medium
     ratedDifficulty: easy
 cid-020:
-  hash: 9666c6
+  hash: 20d3fa
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -197,9 +197,9 @@ cid-022:
     authoredDifficulty: medium
     ratedDifficulty: medium
 cid-023:
-  hash: 053ec0
+  hash: 956c8a
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

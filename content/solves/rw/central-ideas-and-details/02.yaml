@@ -161,9 +161,9 @@ cid-043:
     authoredDifficulty: easy
     ratedDifficulty: easy
 cid-044:
-  hash: df97ba
+  hash: 2bbd89
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

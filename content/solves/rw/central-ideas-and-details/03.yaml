@@ -1,5 +1,5 @@
 cid-051:
-  hash: 2c39d6
+  hash: "09e952"
   answer: D
   ratedDifficulty: easy
   firstPass:
@@ -8,9 +8,9 @@ cid-051:
     authoredDifficulty: easy
     ratedDifficulty: easy
 cid-052:
-  hash: 21ce20
+  hash: 0bfac1
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -98,9 +98,9 @@ cid-061:
     authoredDifficulty: medium
     ratedDifficulty: medium
 cid-062:
-  hash: 4b1f81
+  hash: f75ba2
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -125,9 +125,9 @@ cid-064:
     authoredDifficulty: easy
     ratedDifficulty: easy
 cid-065:
-  hash: 62f5c8
+  hash: 86bf69
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -152,9 +152,9 @@ cid-067:
     authoredDifficulty: medium
     ratedDifficulty: medium
 cid-068:
-  hash: 92fc9b
+  hash: abdf84
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -170,9 +170,9 @@ cid-069:
     authoredDifficulty: easy
     ratedDifficulty: easy
 cid-070:
-  hash: "702287"
+  hash: b9a486
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

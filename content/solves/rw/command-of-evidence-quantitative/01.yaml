@@ -107,9 +107,9 @@ ceq-012:
     authoredDifficulty: easy
     ratedDifficulty: easy
 ceq-013:
-  hash: 8a28f2
+  hash: d9fe7e
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

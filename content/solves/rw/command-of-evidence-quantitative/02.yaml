@@ -62,7 +62,7 @@ ceq-032:
     authoredDifficulty: medium
     ratedDifficulty: medium
 ceq-033:
-  hash: 64ac30
+  hash: ab5021
   answer: A
   ratedDifficulty: hard
   firstPass:
@@ -107,7 +107,7 @@ ceq-037:
     authoredDifficulty: medium
     ratedDifficulty: medium
 ceq-038:
-  hash: 3d4463
+  hash: 1ab07f
   answer: A
   ratedDifficulty: easy
   firstPass:
@@ -134,7 +134,7 @@ ceq-040:
     authoredDifficulty: easy
     ratedDifficulty: easy
 ceq-041:
-  hash: bdbd09
+  hash: 1bfffe
   answer: A
   ratedDifficulty: medium
   firstPass:

@@ -71,9 +71,9 @@ ceq-058:
     authoredDifficulty: medium
     ratedDifficulty: medium
 ceq-059:
-  hash: 8d7f33
+  hash: e71c16
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -107,7 +107,7 @@ ceq-062:
     authoredDifficulty: hard
     ratedDifficulty: hard
 ceq-063:
-  hash: 9ee69b
+  hash: 6d0005
   answer: C
   ratedDifficulty: medium
   firstPass:
@@ -116,7 +116,7 @@ ceq-063:
     authoredDifficulty: medium
     ratedDifficulty: medium
 ceq-064:
-  hash: 9a1cd0
+  hash: 2d3ac0
   answer: A
   ratedDifficulty: easy
   firstPass:

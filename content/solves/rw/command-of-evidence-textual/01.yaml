@@ -26,7 +26,7 @@ cet-003:
     authoredDifficulty: hard
     ratedDifficulty: hard
 cet-004:
-  hash: 080c5f
+  hash: bbd858
   answer: B
   ratedDifficulty: easy
   firstPass:
@@ -98,7 +98,7 @@ cet-011:
     authoredDifficulty: medium
     ratedDifficulty: medium
 cet-012:
-  hash: a9d004
+  hash: 84783e
   answer: A
   ratedDifficulty: easy
   firstPass:
@@ -179,7 +179,7 @@ cet-020:
     authoredDifficulty: hard
     ratedDifficulty: hard
 cet-021:
-  hash: 00ef7c
+  hash: 6d59f2
   answer: B
   ratedDifficulty: easy
   firstPass:
@@ -215,7 +215,7 @@ cet-024:
     authoredDifficulty: medium
     ratedDifficulty: medium
 cet-025:
-  hash: 17546d
+  hash: f7caee
   answer: D
   ratedDifficulty: easy
   firstPass:

@@ -26,7 +26,7 @@ cet-053:
     authoredDifficulty: easy
     ratedDifficulty: easy
 cet-054:
-  hash: c8b875
+  hash: 860dfe
   answer: A
   ratedDifficulty: medium
   firstPass:

@@ -107,9 +107,9 @@ ctc-012:
     authoredDifficulty: easy
     ratedDifficulty: easy
 ctc-013:
-  hash: 8fb4bd
+  hash: 6e7c63
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -197,9 +197,9 @@ ctc-022:
     authoredDifficulty: medium
     ratedDifficulty: easy
 ctc-023:
-  hash: 867a02
+  hash: b7729e
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

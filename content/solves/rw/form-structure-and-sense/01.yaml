@@ -35,9 +35,9 @@ fss-004:
     authoredDifficulty: easy
     ratedDifficulty: easy
 fss-005:
-  hash: 01c5ac
+  hash: 1f8321
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -53,9 +53,9 @@ fss-006:
     authoredDifficulty: medium
     ratedDifficulty: medium
 fss-007:
-  hash: e17620
+  hash: 934bd9
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -107,9 +107,9 @@ fss-012:
     authoredDifficulty: easy
     ratedDifficulty: easy
 fss-013:
-  hash: ac8d98
+  hash: bb7a1d
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -134,9 +134,9 @@ fss-015:
     authoredDifficulty: medium
     ratedDifficulty: medium
 fss-016:
-  hash: "420494"
+  hash: 1977fe
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -197,9 +197,9 @@ fss-022:
     authoredDifficulty: medium
     ratedDifficulty: medium
 fss-023:
-  hash: 625a18
+  hash: fae927
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -143,9 +143,9 @@ fss-041:
     authoredDifficulty: medium
     ratedDifficulty: easy
 fss-042:
-  hash: 6985dd
+  hash: e1472d
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -35,9 +35,9 @@ fss-054:
     authoredDifficulty: medium
     ratedDifficulty: medium
 fss-055:
-  hash: "464997"
+  hash: ffd83b
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -53,9 +53,9 @@ fss-056:
     authoredDifficulty: easy
     ratedDifficulty: easy
 fss-057:
-  hash: 1300eb
+  hash: 69d150
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -152,9 +152,9 @@ fss-067:
     authoredDifficulty: medium
     ratedDifficulty: easy
 fss-068:
-  hash: 10b681
+  hash: e38075
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -215,9 +215,9 @@ fss-074:
     authoredDifficulty: medium
     ratedDifficulty: easy
 fss-075:
-  hash: ed47d7
+  hash: add49e
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -1,5 +1,5 @@
 fss-126:
-  hash: 2f15e6
+  hash: 13cc03
   answer: A
   ratedDifficulty: medium
   firstPass:
@@ -125,9 +125,9 @@ fss-139:
     authoredDifficulty: medium
     ratedDifficulty: medium
 fss-140:
-  hash: 3a4997
+  hash: 42c5e9
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

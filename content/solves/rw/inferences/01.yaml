@@ -98,7 +98,7 @@ inf-011:
     authoredDifficulty: medium
     ratedDifficulty: medium
 inf-012:
-  hash: 86017c
+  hash: 54228b
   answer: D
   ratedDifficulty: easy
   firstPass:

@@ -17,9 +17,9 @@ rhs-002:
     authoredDifficulty: medium
     ratedDifficulty: easy
 rhs-003:
-  hash: 4ff3fc
+  hash: b13b5c
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -35,9 +35,9 @@ rhs-004:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-005:
-  hash: 752ca9
+  hash: b199f1
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -107,9 +107,9 @@ rhs-012:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-013:
-  hash: 4d10ce
+  hash: c467f4
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -134,9 +134,9 @@ rhs-015:
     authoredDifficulty: medium
     ratedDifficulty: medium
 rhs-016:
-  hash: ba586f
+  hash: dc531a
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -152,9 +152,9 @@ rhs-017:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-018:
-  hash: 1cdded
+  hash: eefaf7
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -170,9 +170,9 @@ rhs-019:
     authoredDifficulty: medium
     ratedDifficulty: medium
 rhs-020:
-  hash: 1117d3
+  hash: 1c6313
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -197,9 +197,9 @@ rhs-022:
     authoredDifficulty: medium
     ratedDifficulty: easy
 rhs-023:
-  hash: dc144a
+  hash: b81e62
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -44,9 +44,9 @@ rhs-030:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-031:
-  hash: 0724bf
+  hash: fb5632
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -62,9 +62,9 @@ rhs-032:
     authoredDifficulty: medium
     ratedDifficulty: easy
 rhs-033:
-  hash: "279009"
+  hash: 25e79d
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -116,9 +116,9 @@ rhs-038:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-039:
-  hash: 5d9006
+  hash: "482942"
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -143,9 +143,9 @@ rhs-041:
     authoredDifficulty: medium
     ratedDifficulty: medium
 rhs-042:
-  hash: c74bbd
+  hash: a3f64b
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -179,9 +179,9 @@ rhs-045:
     authoredDifficulty: medium
     ratedDifficulty: medium
 rhs-046:
-  hash: 9bb598
+  hash: 9a83a9
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -35,9 +35,9 @@ rhs-054:
     authoredDifficulty: medium
     ratedDifficulty: medium
 rhs-055:
-  hash: 58f19e
+  hash: "398225"
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -71,9 +71,9 @@ rhs-058:
     authoredDifficulty: medium
     ratedDifficulty: easy
 rhs-059:
-  hash: f1b9a3
+  hash: 8b5291
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -125,9 +125,9 @@ rhs-064:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-065:
-  hash: 7c682a
+  hash: 4f4867
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

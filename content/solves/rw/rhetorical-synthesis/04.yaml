@@ -17,9 +17,9 @@ rhs-077:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-078:
-  hash: "876725"
+  hash: 6b9139
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -44,9 +44,9 @@ rhs-080:
     authoredDifficulty: medium
     ratedDifficulty: easy
 rhs-081:
-  hash: dbb4d0
+  hash: 69c8dd
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -62,9 +62,9 @@ rhs-082:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-083:
-  hash: 4c3a6f
+  hash: f90d18
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -107,7 +107,7 @@ rhs-087:
     authoredDifficulty: medium
     ratedDifficulty: medium
 rhs-088:
-  hash: 5b329f
+  hash: "951208"
   answer: C
   ratedDifficulty: medium
   firstPass:
@@ -161,9 +161,9 @@ rhs-093:
     authoredDifficulty: medium
     ratedDifficulty: medium
 rhs-094:
-  hash: 0173bc
+  hash: 4391dc
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -179,9 +179,9 @@ rhs-095:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-096:
-  hash: "17e637"
+  hash: cfc68b
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -1,5 +1,5 @@
 rhs-101:
-  hash: 9f83af
+  hash: 650abb
   answer: D
   ratedDifficulty: medium
   firstPass:
@@ -71,9 +71,9 @@ rhs-108:
     authoredDifficulty: easy
     ratedDifficulty: easy
 rhs-109:
-  hash: 5bf523
+  hash: c9e22f
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -107,9 +107,9 @@ tsp-012:
     authoredDifficulty: easy
     ratedDifficulty: easy
 tsp-013:
-  hash: 58faeb
+  hash: "18e330"
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -197,9 +197,9 @@ tsp-022:
     authoredDifficulty: medium
     ratedDifficulty: medium
 tsp-023:
-  hash: 91655a
+  hash: d9131d
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

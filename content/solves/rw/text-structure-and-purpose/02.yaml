@@ -116,16 +116,16 @@ tsp-038:
     authoredDifficulty: easy
     ratedDifficulty: easy
 tsp-039:
-  hash: e911be
+  hash: 3a03c3
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
     authoredDifficulty: hard
     ratedDifficulty: medium
 tsp-040:
-  hash: fbfc11
+  hash: a8a6d5
   answer: C
   ratedDifficulty: easy
   firstPass:
@@ -143,9 +143,9 @@ tsp-041:
     authoredDifficulty: medium
     ratedDifficulty: medium
 tsp-042:
-  hash: 55ac65
+  hash: f9c446
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -161,9 +161,9 @@ tsp-043:
     authoredDifficulty: easy
     ratedDifficulty: easy
 tsp-044:
-  hash: ac12df
+  hash: 7720c6
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -206,9 +206,9 @@ tsp-048:
     authoredDifficulty: medium
     ratedDifficulty: medium
 tsp-049:
-  hash: cc379d
+  hash: aba55f
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -53,9 +53,9 @@ tsp-056:
     authoredDifficulty: easy
     ratedDifficulty: easy
 tsp-057:
-  hash: b836c0
+  hash: 41c327
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -98,9 +98,9 @@ tsp-061:
     authoredDifficulty: medium
     ratedDifficulty: medium
 tsp-062:
-  hash: 69d6e1
+  hash: 282fa6
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -125,9 +125,9 @@ tsp-064:
     authoredDifficulty: easy
     ratedDifficulty: easy
 tsp-065:
-  hash: 679d32
+  hash: ee061b
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -215,7 +215,7 @@ tsp-074:
     authoredDifficulty: medium
     ratedDifficulty: medium
 tsp-075:
-  hash: ea6599
+  hash: 10d9cf
   answer: C
   ratedDifficulty: hard
   firstPass:

@@ -26,7 +26,7 @@ tsp-078:
     authoredDifficulty: hard
     ratedDifficulty: hard
 tsp-079:
-  hash: 12d958
+  hash: 9ac016
   answer: A
   ratedDifficulty: easy
   firstPass:
@@ -44,9 +44,9 @@ tsp-080:
     authoredDifficulty: medium
     ratedDifficulty: medium
 tsp-081:
-  hash: 4c61bb
+  hash: a441d1
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -53,9 +53,9 @@ trn-006:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-007:
-  hash: af239f
+  hash: 11088d
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -80,9 +80,9 @@ trn-009:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-010:
-  hash: a59163
+  hash: "301205"
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -134,9 +134,9 @@ trn-015:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-016:
-  hash: ff2855
+  hash: df407b
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -152,7 +152,7 @@ trn-017:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-018:
-  hash: 0fb614
+  hash: 9679ae
   answer: B
   ratedDifficulty: medium
   firstPass:
@@ -170,7 +170,7 @@ trn-019:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-020:
-  hash: de5d3b
+  hash: e9d92d
   answer: D
   ratedDifficulty: medium
   firstPass:
@@ -197,9 +197,9 @@ trn-022:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-023:
-  hash: a37b86
+  hash: 4bdc54
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -1,7 +1,7 @@
 trn-026:
-  hash: "302023"
+  hash: 91508c
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -44,9 +44,9 @@ trn-030:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-031:
-  hash: 8d43cf
+  hash: 6ba21a
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -62,9 +62,9 @@ trn-032:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-033:
-  hash: 9df05c
+  hash: 1f9c82
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -89,9 +89,9 @@ trn-035:
     authoredDifficulty: medium
     ratedDifficulty: medium
 trn-036:
-  hash: c6419e
+  hash: c0b4ac
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -161,9 +161,9 @@ trn-043:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-044:
-  hash: 3fa58e
+  hash: ebb6a2
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -179,9 +179,9 @@ trn-045:
     authoredDifficulty: medium
     ratedDifficulty: medium
 trn-046:
-  hash: "774805"
+  hash: dca70d
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -35,9 +35,9 @@ trn-054:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-055:
-  hash: 568ab0
+  hash: ce7e0a
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -53,9 +53,9 @@ trn-056:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-057:
-  hash: f31fe2
+  hash: 39ea9e
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -98,9 +98,9 @@ trn-061:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-062:
-  hash: 5fc3d9
+  hash: aa1b84
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -125,9 +125,9 @@ trn-064:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-065:
-  hash: 3fdbef
+  hash: "312236"
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -152,9 +152,9 @@ trn-067:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-068:
-  hash: fcb868
+  hash: 7bc7ea
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -170,9 +170,9 @@ trn-069:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-070:
-  hash: d05c96
+  hash: 6cb96b
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -188,9 +188,9 @@ trn-071:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-072:
-  hash: b81d9e
+  hash: fc8f75
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -215,9 +215,9 @@ trn-074:
     authoredDifficulty: medium
     ratedDifficulty: medium
 trn-075:
-  hash: 9ea337
+  hash: a6d625
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -62,9 +62,9 @@ trn-082:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-083:
-  hash: a342f0
+  hash: cd6161
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -161,9 +161,9 @@ trn-093:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-094:
-  hash: eca63a
+  hash: ee58c2
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -179,10 +179,9 @@ trn-095:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-096:
-  hash: 71264d
+  hash: 6577fa
   answer: D
   ratedDifficulty: hard
-  flag: 'A (Even so) is also defensible: "says little" and "nothing more than" frame the tail as uninformative, so "remarkably informative" reads as a concessive turn.'
   firstPass:
     agreed: true
     flagged: true

@@ -1,7 +1,7 @@
 trn-101:
-  hash: 779dfa
+  hash: 30c0ea
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -26,9 +26,9 @@ trn-103:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-104:
-  hash: 577d7d
+  hash: c79b9d
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -53,9 +53,9 @@ trn-106:
     authoredDifficulty: medium
     ratedDifficulty: easy
 trn-107:
-  hash: "441e32"
+  hash: 92c9f7
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -71,9 +71,9 @@ trn-108:
     authoredDifficulty: easy
     ratedDifficulty: easy
 trn-109:
-  hash: da6241
+  hash: 8cb6dd
   answer: A
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

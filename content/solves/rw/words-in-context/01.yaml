@@ -26,9 +26,9 @@ wic-003:
     authoredDifficulty: hard
     ratedDifficulty: hard
 wic-004:
-  hash: 1f2acc
+  hash: 8d1113
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -98,9 +98,9 @@ wic-011:
     authoredDifficulty: hard
     ratedDifficulty: hard
 wic-012:
-  hash: d31b3c
+  hash: 288b90
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -170,9 +170,9 @@ wic-019:
     authoredDifficulty: hard
     ratedDifficulty: hard
 wic-020:
-  hash: 4270f2
+  hash: 802cb8
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

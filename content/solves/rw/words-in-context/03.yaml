@@ -35,9 +35,9 @@ wic-054:
     authoredDifficulty: medium
     ratedDifficulty: medium
 wic-055:
-  hash: 7b0abf
+  hash: 64ff3f
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -206,7 +206,7 @@ wic-073:
     authoredDifficulty: easy
     ratedDifficulty: easy
 wic-074:
-  hash: 32d155
+  hash: 4a1ae9
   answer: A
   ratedDifficulty: medium
   firstPass:

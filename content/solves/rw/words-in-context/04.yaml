@@ -35,7 +35,7 @@ wic-079:
     authoredDifficulty: hard
     ratedDifficulty: hard
 wic-080:
-  hash: f079f4
+  hash: 39b439
   answer: A
   ratedDifficulty: medium
   firstPass:
@@ -62,9 +62,9 @@ wic-082:
     authoredDifficulty: medium
     ratedDifficulty: easy
 wic-083:
-  hash: "621262"
+  hash: f444ef
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

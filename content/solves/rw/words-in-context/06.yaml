@@ -107,7 +107,7 @@ wic-137:
     authoredDifficulty: easy
     ratedDifficulty: easy
 wic-138:
-  hash: c85edf
+  hash: e19da7
   answer: B
   ratedDifficulty: easy
   firstPass:

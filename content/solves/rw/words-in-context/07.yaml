@@ -188,7 +188,7 @@ wic-171:
     authoredDifficulty: hard
     ratedDifficulty: hard
 wic-172:
-  hash: "419398"
+  hash: 63bdcd
   answer: D
   ratedDifficulty: hard
   firstPass:
