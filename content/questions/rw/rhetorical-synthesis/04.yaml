@@ -353,7 +353,7 @@ questions:
       “Some twenty years passed” measures exactly that stretch, and “thin vegetation” conveys the struggle. For a duration goal, confirm both the starting point and the ending point.
 
   - id: rhs-088
-    difficulty: hard
+    difficulty: medium
     topic: Su Song’s clock tower
     passage: |-
       While researching a topic, a student has taken the following notes:

@@ -1,7 +1,7 @@
 subskill: Rhetorical Synthesis
 questions:
   - id: rhs-101
-    difficulty: hard
+    difficulty: medium
     topic: Sargassum belts
     passage: |-
       While researching a topic, a student has taken the following notes:

@@ -392,7 +392,7 @@ questions:
       Compare how wide the two statements are. A move from broad to narrow needs a transition that focuses.
 
   - id: trn-018
-    difficulty: hard
+    difficulty: medium
     topic: Oyo cavalry
     passage: |-
       Because tsetse-borne disease hindered breeding, West Africa’s Oyo Empire had to replenish its cavalry continually, at punishing cost, from northern markets. A weapon confers supremacy only while rivals lack it, and Oyo’s southern neighbors, with more flies and remoter suppliers, could keep scarcely any horses. The scourge that drained the empire’s treasury, ______ was also a guarantor of its power.
@@ -438,7 +438,7 @@ questions:
       When two sentences agree and the second is the bolder one, choose a transition of emphasis.
 
   - id: trn-020
-    difficulty: hard
+    difficulty: medium
     topic: Ainu trade networks
     passage: |-
       Little in the eighteenth-century record sustains the picture of the Ainu as a people cut off from the world, remote as their northern homelands appeared to Japanese officials. ______ it was they who relieved the isolation of others, relaying Chinese silks by way of Sakhalin to a Japan whose own subjects were forbidden to travel abroad.
