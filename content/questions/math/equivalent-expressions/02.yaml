@@ -218,6 +218,7 @@ questions:
       Now put \(2x + 1\) back in place of \(u\), and simplify within each factor.
       \[(2x + 1 - 7)(2x + 1 + 4)\]
       \[(2x - 6)(2x + 5)\]
+      Calculator: graph \(y = (2x + 1)^2 - 3(2x + 1) - 28\). Its zeros, 3 and \(-2.5\), are the values that make \(2x - 6\) and \(2x + 5\) equal zero.
 
   - id: eqx-035
     difficulty: hard
@@ -416,7 +417,7 @@ questions:
         correct: true
       - text: '\(5x + 5\)'
         mistake: |-
-          This divides \(5x^2\) by \(x\) and 20 by 4 as separate pieces. A sum in the denominator can’t be split up; it cancels only as a whole factor.
+          This cancels piece by piece, turning \(5x^2\) into \(5x\) and using both the 4 and the \(x\) to turn \(20x\) into 5. A sum in the denominator cancels only as a whole factor.
     check: 'answer == (5*x^2 + 20*x)/(x + 4)'
     rationale: |-
       You can cancel only factors, not individual terms, so begin by factoring the numerator. Both of its terms are multiples of \(5x\).

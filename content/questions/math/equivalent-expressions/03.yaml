@@ -4,25 +4,25 @@ questions:
     difficulty: easy
     topic: distribute-and-simplify
     stem: |-
-      Which expression is equivalent to \(4y(3y^2 - 2) + 5y\)?
+      Which expression is equivalent to \(5(2a + b) - 2(a - 3b)\)?
     choices:
-      - text: '\(12y^3 - 13y\)'
+      - text: '\(8a - b\)'
         mistake: |-
-          This combines \(-8y\) and \(5y\) as if both were negative. The \(5y\) is added, so it moves the coefficient up from \(-8\) to \(-3\).
-      - text: '\(12y^3 - 3y\)'
+          This takes the product of \(-2\) and \(-3b\) to be \(-6b\). Two negative factors give a positive product, so \(6b\) is added to \(5b\).
+      - text: '\(8a + 11b\)'
         correct: true
-      - text: '\(12y^2 - 3y\)'
+      - text: '\(8a - 2b\)'
         mistake: |-
-          This multiplies 4 by 3 but leaves the exponent unchanged. Multiplying \(y\) by \(y^2\) adds one more factor of \(y\), giving \(y^3\).
-      - text: '\(12y^3 + 5y - 2\)'
+          This multiplies only the first term in each set of parentheses, leaving \(b - 3b\). The 5 and the \(-2\) must multiply the second terms too.
+      - text: '\(12a + 11b\)'
         mistake: |-
-          This multiplies only the first term in the parentheses by \(4y\). The \(-2\) must be multiplied too, which turns it into \(-8y\).
-    check: 'answer == 4*y*(3*y^2 - 2) + 5*y'
+          The \(b\)-terms are right, but \(2a\) was added to \(10a\). The factor in front of the second parentheses is \(-2\), so that term is \(-2a\).
+    check: 'answer == 5*(2*a + b) - 2*(a - 3*b)'
     rationale: |-
-      A factor in front of parentheses multiplies every term inside them. Multiply \(4y\) by \(3y^2\) and then by \(-2\), adding exponents when you multiply powers of the same variable.
-      \[12y^3 - 8y + 5y\]
-      The last two terms have the same variable part, so combine their coefficients. The first term has a different exponent and stays separate.
-      \[12y^3 - 3y\]
+      A factor in front of parentheses multiplies every term inside them. Distribute 5 over the first pair of terms and \(-2\), with its sign, over the second pair.
+      \[10a + 5b - 2a + 6b\]
+      Only terms with the same variable can be combined. The \(a\)-terms give \(10 - 2 = 8\), and the \(b\)-terms give \(5 + 6 = 11\).
+      \[8a + 11b\]
 
   - id: eqx-052
     difficulty: medium
@@ -539,37 +539,42 @@ questions:
     difficulty: medium
     topic: nonmonic-factoring
     stem: |-
-      Which of the following binomials is a factor of \(6x^2 - 7x - 20\)?
+      The trinomial \(8x^2 - 2x - 15\) is the product of two binomials, each with integer coefficients and a positive coefficient of \(x\). Which expression is the sum of these two binomials?
     choices:
-      - text: '\(2x - 5\)'
+      - text: '\(6x + 2\)'
         correct: true
-      - text: '\(2x + 5\)'
+      - text: '\(6x - 2\)'
         mistake: |-
-          This would pair with \(3x - 4\) to give the right first and last terms, but the middle term of that product is \(7x\) rather than \(-7x\).
-      - text: '\(3x - 5\)'
+          This adds \(2x + 3\) and \(4x - 5\). Their product has the right first and last terms, but its middle term is \(2x\) rather than \(-2x\).
+      - text: '\(9x + 2\)'
         mistake: |-
-          This puts the \(-5\) with the wrong first term. The other factor would have to be \(2x + 4\), and the middle term would then be \(2x\).
-      - text: '\(x - 15\)'
+          This adds \(8x - 3\) and \(x + 5\), which match only the first and last terms. The middle term of their product is \(37x\).
+      - text: '\(2x - 2\)'
         mistake: |-
-          The numbers \(-15\) and 8 are used to split the middle term. They become the constants of the factors only when the leading coefficient is 1.
-    check: 'root = -valueAt({x: 0})/(valueAt({x: 1}) - valueAt({x: 0})); 6*root^2 - 7*root == 20'
+          This adds \(x - 12\) and \(x + 10\). The numbers \(-12\) and 10 split the middle term; they are the factors’ constants only when the leading coefficient is 1.
+    check: 'roots = sort(polynomialRoot(-15, -2, 8)); answer == 4*(x - roots[1]) + 2*(x - roots[2])'
     rationale: |-
-      Look for two numbers whose product is \(6(-20) = -120\) and whose sum is \(-7\). They are \(-15\) and 8. Use them to split the middle term, and then factor each pair of terms.
-      \[6x^2 - 15x + 8x - 20\]
-      \[3x(2x - 5) + 4(2x - 5)\]
-      \[(3x + 4)(2x - 5)\]
-      Of these two factors, \(2x - 5\) is among the choices.
-      Calculator: graph \(y = 6x^2 - 7x - 20\). One zero is 2.5, which is the value that makes \(2x - 5\) equal zero.
+      Look for two numbers whose product is \(8(-15) = -120\) and whose sum is \(-2\). They are \(-12\) and 10. Use them to split the middle term, and then factor each pair of terms.
+      \[8x^2 - 12x + 10x - 15\]
+      \[4x(2x - 3) + 5(2x - 3)\]
+      \[(4x + 5)(2x - 3)\]
+      Adding the two binomials gives \(6x + 2\).
+      Calculator: graph \(y = 8x^2 - 2x - 15\). Its zeros, \(-\frac{5}{4}\) and \(\frac{3}{2}\), correspond to the factors \(4x + 5\) and \(2x - 3\).
 
   - id: eqx-075
     difficulty: medium
     topic: nonmonic-factoring
     stem: |-
-      The trinomial \(10x^2 + mx - 21\), where \(m\) is a constant, is the product of \(5x - 3\) and another binomial. What is the value of \(m\)?
-    answers: ['29']
-    check: 'root = 3/5; 10*root^2 + answer*root == 21'
+      \[6x^2 + x - 12\]
+      \[10x^2 + 11x - 6\]
+      Each of the given trinomials can be written as the product of \(x + k\) and another binomial, where \(k\) is the same constant for both. What is the value of \(k\)?
+    answers: ['3/2']
+    check: 'root = -answer; 6*root^2 + root == 12 and 10*root^2 + 11*root == 6'
     rationale: |-
-      The first and last terms determine the missing binomial. Its first term times \(5x\) must be \(10x^2\), so that term is \(2x\). Its constant times \(-3\) must be \(-21\), so the constant is 7. Multiply the two binomials to find the middle term.
-      \[(5x - 3)(2x + 7)\]
-      \[10x^2 + 35x - 6x - 21\]
-      The middle terms combine to make \(29x\), so \(m = 29\).
+      Factor each trinomial by splitting its middle term. For the first, use 9 and \(-8\), which multiply to \(6(-12)\). For the second, use 15 and \(-4\), which multiply to \(10(-6)\).
+      \[(2x + 3)(3x - 4)\]
+      \[(2x + 3)(5x - 2)\]
+      The shared factor is \(2x + 3\). To match the form \(x + k\), take out its 2, which then multiplies the other binomial.
+      \[2x + 3 = 2\left(x + \tfrac{3}{2}\right)\]
+      So \(k = \frac{3}{2}\), or 1.5.
+      Calculator: graph both trinomials. They share the zero \(-1.5\), so they share the factor \(x + 1.5\).

@@ -136,6 +136,7 @@ questions:
       \[p^2 - 18p - 63 < 0\]
       \[(p + 3)(p - 21) < 0\]
       This product is negative only when its factors have opposite signs, which happens for \(-3 < p < 21\). The endpoints are excluded, so the greatest integer value is 20.
+      Calculator: graph the discriminant as \(y = (5 - x)^2 - 4(22 + 2x)\). It is negative between its zeros, \(-3\) and 21.
 
   - id: nle-007
     difficulty: easy
@@ -443,49 +444,50 @@ questions:
     difficulty: easy
     topic: factor-to-solve
     stem: |-
-      \[x^2 + 3x - 40 = 0\]
+      \[x^2 + 5x - 36 = 0\]
       What is the positive solution to the given equation?
     choices:
+      - text: '\(3\)'
+        mistake: |-
+          This comes from factoring as \((x + 12)(x - 3)\). Those constants do multiply to \(-36\), but they add to 9 rather than to 5.
       - text: '\(4\)'
-        mistake: |-
-          This comes from factoring as \((x + 10)(x - 4)\). Those constants do multiply to \(-40\), but they add to 6 rather than to 3.
-      - text: '\(5\)'
         correct: true
-      - text: '\(8\)'
+      - text: '\(9\)'
         mistake: |-
-          This takes the positive constant from the factor \(x + 8\) as a solution. That factor equals zero at \(x = -8\), which is the negative solution.
-      - text: '\(37\)'
+          This takes the positive constant from the factor \(x + 9\) as a solution. That factor equals zero at \(x = -9\), which is the negative solution.
+      - text: '\(31\)'
         mistake: |-
-          This comes from \(x(x + 3) = 40\) by setting \(x + 3\) equal to 40. Factors can be solved separately only when their product is zero.
-    check: 'answer^2 + 3*answer - 40 == 0 and answer > 0'
+          This comes from \(x(x + 5) = 36\) by setting \(x + 5\) equal to 36. Factors can be solved separately only when their product is zero.
+    check: 'answer^2 + 5*answer - 36 == 0 and answer > 0'
     rationale: |-
-      To factor the left side, look for two numbers whose product is \(-40\) and whose sum is 3. They are 8 and \(-5\).
-      \[(x + 8)(x - 5) = 0\]
-      Setting each factor equal to zero gives \(x = -8\) and \(x = 5\), so the positive solution is 5.
-      Calculator: graph \(y = x^2 + 3x - 40\) and read the zero to the right of the origin.
+      To factor the left side, look for two numbers whose product is \(-36\) and whose sum is 5. They are 9 and \(-4\).
+      \[(x + 9)(x - 4) = 0\]
+      Setting each factor equal to zero gives \(x = -9\) and \(x = 4\), so the positive solution is 4.
+      Calculator: graph \(y = x^2 + 5x - 36\) and read the zero to the right of the origin.
 
   - id: nle-020
     difficulty: easy
     topic: factor-to-solve
     stem: |-
-      Two values of \(z\) make the expression \(z^2 - 11z + 24\) equal to 0. Which is the greater of these values?
+      Two values of \(z\) make the expression \(z^2 - 13z + 42\) equal to 0. Which is the greater of these values?
     choices:
-      - text: '\(-8\)'
+      - text: '\(-7\)'
         mistake: |-
-          This copies the constant from the factor \(z - 8\) along with its minus sign. The value that makes this factor zero is positive 8.
-      - text: '\(-3\)'
+          This copies the constant from the factor \(z - 7\) along with its minus sign. The value that makes this factor zero is positive 7.
+      - text: '\(-6\)'
         mistake: |-
-          This picks the greater of \(-3\) and \(-8\), the constants in the factors. The values that make the factors zero are the opposites of those constants.
-      - text: '\(3\)'
+          This picks the greater of \(-6\) and \(-7\), the constants in the factors. The values that make the factors zero are the opposites of those constants.
+      - text: '\(6\)'
         mistake: |-
           This value does make the expression equal to zero, but it is the lesser of the two such values, and the question asks for the greater.
-      - text: '\(8\)'
+      - text: '\(7\)'
         correct: true
-    check: 'answer^2 - 11*answer + 24 == 0 and answer > 11/2'
+    check: 'answer^2 - 13*answer + 42 == 0 and answer > 13/2'
     rationale: |-
-      Set the expression equal to zero and factor it. You need two numbers that multiply to 24 and add to \(-11\). A positive product and a negative sum mean that both are negative: \(-3\) and \(-8\).
-      \[(z - 3)(z - 8) = 0\]
-      The product is zero when \(z = 3\) or \(z = 8\), and the greater of these values is 8.
+      Set the expression equal to zero and factor it. You need two numbers that multiply to 42 and add to \(-13\). A positive product and a negative sum mean that both are negative: \(-6\) and \(-7\).
+      \[(z - 6)(z - 7) = 0\]
+      The product is zero when \(z = 6\) or \(z = 7\), and the greater of these values is 7.
+      Calculator: graph \(y = x^2 - 13x + 42\) and read the zero farther to the right.
 
   - id: nle-021
     difficulty: medium
@@ -533,19 +535,18 @@ questions:
     difficulty: hard
     topic: extraneous-radical-solution
     stem: |-
-      \[\sqrt{kx + 7} = 2x - 9\]
-      In the given equation, \(k\) is a constant. Squaring both sides produces a quadratic equation with two solutions. One of them is 2, which does not satisfy the given equation. What value of \(x\) does satisfy the given equation?
-    answers: ['37/4']
-    check: 'k = ((2*2 - 9)^2 - 7)/2; sqrt(k*answer + 7) == 2*answer - 9'
+      \[\sqrt{kx + 67} = 2x + k\]
+      In the given equation, \(k\) is a constant. The equation has no real solution, but squaring both sides produces a quadratic equation with two real solutions that differ by 2. What is the greater of these two solutions?
+    answers: ['11/2']
+    check: 'lesserRoot = answer - 2; k = -4*(answer + lesserRoot)/3; isExtraneous(t) = k*t + 67 == (2*t + k)^2 and 2*t + k < 0; isExtraneous(answer) and isExtraneous(lesserRoot)'
     rationale: |-
-      Although 2 fails in the given equation, it does satisfy the squared equation, so use that one to find \(k\).
-      \[kx + 7 = (2x - 9)^2\]
-      \[2k + 7 = (-5)^2\]
-      So \(k = 9\). Substitute this value, expand, and collect terms.
-      \[4x^2 - 45x + 74 = 0\]
-      You already know that \(x - 2\) is a factor, which makes the other factor easy to find.
-      \[(x - 2)(4x - 37) = 0\]
-      The other solution is \(\frac{37}{4}\). It makes both sides of the given equation equal 9.5, so it is valid. Enter 37/4 or 9.25.
+      Square both sides and collect terms.
+      \[4x^2 + 3kx + k^2 - 67 = 0\]
+      By the quadratic formula, the solutions differ by the square root of the discriminant divided by the leading coefficient, 4. For a difference of 2, the discriminant must be \(8^2\).
+      \[9k^2 - 16(k^2 - 67) = 64\]
+      \[k^2 = 144\]
+      A square root is never negative, so test the sign of \(2x + k\) in each case. If \(k = 12\), the solutions are \(-5.5\) and \(-3.5\). They make \(2x + k\) equal 1 and 5, so they satisfy the given equation, which isn’t allowed.
+      If \(k = -12\), the solutions are 3.5 and 5.5. They make \(2x + k\) equal \(-5\) and \(-1\), so both are extraneous, as required. The greater is 5.5, or \(\frac{11}{2}\).
 
   - id: nle-024
     difficulty: hard

@@ -277,6 +277,7 @@ questions:
       Set the minimum value equal to \(-7\).
       \[c - 18 = -7\]
       So \(c = 11\), and the three solutions are 3 and \(3 \pm \sqrt{7}\).
+      Calculator: graph \(y = |2x^2 - 12x + c|\) and \(y = 7\), and move the slider for \(c\) until the middle peak just touches the line.
 
   - id: nle-037
     difficulty: easy
@@ -444,6 +445,7 @@ questions:
       Subtract 28 from both sides and factor.
       \[(x - 7)(x + 4) = 0\]
       This gives 7 and \(-4\). Because 7 was ruled out at the start, the only solution is \(-4\).
+      Calculator: enter the equation as given, with each numerator and denominator in parentheses. The only solution shown is \(-4\).
 
   - id: nle-044
     difficulty: hard
@@ -565,6 +567,7 @@ questions:
       Equation II becomes \(5x^2 - 9x + 4 = 0\).
       \[(-9)^2 - 4(5)(4) = 1\]
       Both discriminants are positive, so each equation has two distinct real solutions. Only the sign of the discriminant matters, not its size.
+      Calculator: enter each equation as given. Two solutions appear for each.
 
   - id: nle-049
     difficulty: hard

@@ -188,6 +188,7 @@ questions:
       \[2x + 4 = 3x - 3\]
       \[x = 7\]
       With this value, each side of the original equation equals \(3^{18}\).
+      Calculator: enter the equation as given, with each exponent in parentheses, and read the solution, 7.
 
   - id: nle-059
     difficulty: hard
@@ -286,6 +287,7 @@ questions:
       \[(w + 15)(w - 12) = 0\]
       A width can’t be negative, so the door is 12 inches wide and 30 inches high. The four edges make up its perimeter.
       \[2(12 + 30) = 84\]
+      Calculator: enter \(x(2x + 6) = 360\) and keep the positive solution as the width.
 
   - id: nle-063
     difficulty: medium
@@ -302,6 +304,7 @@ questions:
       \[s^2 + 3s - 208 = 0\]
       \[(s + 16)(s - 13) = 0\]
       The side length must be positive, so it was 13 yards. The question asks for the square’s area, which was \(13^2 = 169\) square yards.
+      Calculator: enter \((x + 5)(x - 2) = 198\), and square the positive solution.
 
   - id: nle-064
     difficulty: medium

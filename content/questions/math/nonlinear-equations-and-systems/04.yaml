@@ -157,19 +157,18 @@ questions:
     difficulty: hard
     topic: radical-parameter-count
     stem: |-
-      \[\sqrt{6x + k} - x = 2\]
-      In the given equation, \(k\) is a constant. What is the greatest value of \(k\) for which the equation has two distinct real solutions?
-    answers: ['12']
-    check: 'hasTwoSolutions(c) = c > 3 and (2 - sqrt(4 - 4*(4 - c)))/2 + 2 >= 0; hasTwoSolutions(answer) and not hasTwoSolutions(answer + 0.001)'
+      \[y = x^2\sqrt{k - 3x}\]
+      \[y = (4x + 45)\sqrt{k - 3x}\]
+      In the given equations, \(k\) is an integer constant. The graphs of the equations in the \(xy\)-plane have exactly two points in common. What is the sum of the least and greatest possible values of \(k\)?
+    answers: ['13']
+    check: 'roots = polynomialRoot(-45, -4, 1); hasTwoIntersections(k) = (k - 3*roots[1] > 0) + (k - 3*roots[2] > 0) + 1 == 2; constants = filter(-100:100, hasTwoIntersections); answer == min(constants) + max(constants)'
     rationale: |-
-      Isolate the radical: \(\sqrt{6x + k} = x + 2\). A square root is never negative, so any solution must have \(x \ge -2\). Now square both sides and complete the square.
-      \[6x + k = x^2 + 4x + 4\]
-      \[(x - 1)^2 = k - 3\]
-      \[x = 1 \pm \sqrt{k - 3}\]
-      These values are distinct when \(k > 3\), but the smaller one is extraneous if it falls below \(-2\). To keep it, require the following.
-      \[1 - \sqrt{k - 3} \ge -2\]
-      \[k \le 12\]
-      At \(k = 12\), both \(-2\) and 4 satisfy the original equation, so the greatest value is 12.
+      Set the right sides equal, subtract, and factor. Dividing by the radical would lose a solution.
+      \[(x + 5)(x - 9)\sqrt{k - 3x} = 0\]
+      The radical is zero at \(x = \frac{k}{3}\), so that is always one solution. The graphs exist only for \(x \le \frac{k}{3}\), so \(-5\) and 9 each add another point only when they are less than \(\frac{k}{3}\). For exactly two points, \(-5\) must add one and 9 must not.
+      \[-5 < \frac{k}{3} \le 9\]
+      \[-15 < k \le 27\]
+      The endpoints differ: \(k = -15\) leaves only \(x = -5\), while \(k = 27\) gives both \(-5\) and 9. The least and greatest integers are \(-14\) and 27, and their sum is 13.
 
   - id: nle-083
     difficulty: hard
@@ -260,6 +259,7 @@ questions:
       \[(2w - 15)(2w - 125) = 0\]
       The shorter side is at most 70 feet, so two strips 62.5 feet wide can’t fit. Thus \(w = 7.5\). Each of the four inner sides is \(2w\) shorter than the matching outer side.
       \[280 - 8(7.5) = 220\]
+      Calculator: enter \(280x - 4x^2 = 1875\) to get 7.5 and 62.5 without factoring.
 
   - id: nle-086
     difficulty: hard
@@ -362,6 +362,7 @@ questions:
       \[(2z + 7)(z^2 - 9) = 0\]
       \[(2z + 7)(z - 3)(z + 3) = 0\]
       The solutions are \(-\frac{7}{2}\), 3, and \(-3\). The last two are opposites and cancel when you add them, so the sum of all three is \(-\frac{7}{2}\).
+      Calculator: enter the equation with \(x\) in place of \(z\), and add the three solutions.
 
   - id: nle-090
     difficulty: medium
@@ -617,6 +618,7 @@ questions:
       \[540 = 5n(n + 3)\]
       \[(n + 12)(n - 9) = 0\]
       The group started with 9 people, so it ended with 12. The share fell from $20 to $15, as required.
+      Calculator: enter the first equation with \(x\) in place of \(n\), and add 3 to the positive solution.
 
   - id: nle-100
     difficulty: hard
@@ -646,3 +648,4 @@ questions:
       Alone, the machines need 12 hours and 20 hours. Add their rates to find the fraction they pack together each hour.
       \[\frac{1}{12} + \frac{1}{20} = \frac{2}{15}\]
       The whole shipment would take \(\frac{15}{2}\), or 7.5, hours.
+      Calculator: enter the first equation with \(x\) in place of \(t\) to get 12 without factoring.

@@ -5,19 +5,18 @@ questions:
     topic: combined-rate-equation
     context: true
     stem: |-
-      Two painting crews each work at a constant rate, whether alone or together. Working alone, crew B would take 6 hours longer than crew A to paint a certain house. Crew A painted alone for 2 hours, and then the two crews worked together for 6 more hours to finish the house. How many hours would it have taken to paint the house if the crews had worked together from the start?
-    answers: ['36/5']
-    check: 'rateA = (1 - 6 / answer) / 2; rateB = 1 / answer - rateA; rateA > 0 and rateB > 0 and 1 / rateB - 1 / rateA == 6'
+      A drone flies straight to a marker and back without stopping, with the wind on the way out and against it on the way back. The wind speed is added to the drone’s constant speed in still air going out and subtracted from it coming back. The round trip takes 70 seconds when the wind speed is 2 meters per second and 105 seconds when it is 6 meters per second. How many seconds would the round trip take with no wind?
+    answers: ['336/5']
+    check: 'speed = sqrt((105*6^2 - 70*2^2)/(105 - 70)); distance = speed*answer/2; distance/(speed + 2) + distance/(speed - 2) == 70 and distance/(speed + 6) + distance/(speed - 6) == 105'
     rationale: |-
-      Suppose crew A needs \(t\) hours alone. Each hour, it paints \(\frac{1}{t}\) of the house, and crew B paints \(\frac{1}{t + 6}\). Crew A worked 8 hours in all and crew B worked 6, completing one house.
-      \[\frac{8}{t} + \frac{6}{t + 6} = 1\]
-      Multiply by \(t(t + 6)\) to clear the fractions.
-      \[14t + 48 = t^2 + 6t\]
-      \[(t - 12)(t + 4) = 0\]
-      Time is positive, so the crews need 12 hours and 18 hours alone. Add their rates.
-      \[\frac{1}{12} + \frac{1}{18} = \frac{5}{36}\]
-      The time together is the reciprocal of this rate: \(\frac{36}{5}\), or 7.2, hours.
-      Calculator: Enter the first equation with \(x\) in place of \(t\) to get 12 without factoring.
+      Let the marker be \(d\) meters away, and let the speed in still air be \(v\). With a wind speed of \(c\), add the two travel times, each a distance divided by a speed.
+      \[\frac{d}{v + c} + \frac{d}{v - c} = \frac{2dv}{v^2 - c^2}\]
+      So the time multiplied by \(v^2 - c^2\) is the same for every wind speed. That lets you compare trips without finding \(d\).
+      \[70(v^2 - 4) = 105(v^2 - 36)\]
+      \[v^2 = 100\]
+      With no wind, \(c = 0\). Call that time \(T\) seconds, and compare it with the first trip.
+      \[100T = 70(100 - 4)\]
+      The round trip would take 67.2 seconds.
 
   - id: nle-102
     difficulty: medium
@@ -92,19 +91,17 @@ questions:
       curves: [{y: '(x - 2)^2 / 2 - 3'}]
       points: [{at: [0, -1]}, {at: [2, -3]}, {at: [4, -1]}]
     stem: |-
-      Part of a parabola is shown in the \(xy\)-plane. The line \(y = mx - 9\), where \(m\) is a negative constant, intersects the parabola at exactly one point, \((a, b)\). What is the value of \(b\)?
-    answers: ['15']
-    check: 'leadingCoefficient = (-1 + 3) / (0 - 2)^2; m = -4 * leadingCoefficient - sqrt(4 * leadingCoefficient * (-1 + 9)); a = (4 * leadingCoefficient + m) / (2 * leadingCoefficient); m < 0 and answer == leadingCoefficient * (a - 2)^2 - 3'
+      Part of a parabola is shown in the \(xy\)-plane. The line \(6x - 2y = c\), where \(c\) is an integer constant, intersects the parabola at two distinct points, both of which have positive \(x\)-coordinates. How many values of \(c\) are possible?
+    answers: ['24']
+    check: 'a = (-1 + 3)/(0 - 2)^2; b = -4*a - 6/2; getDiscriminant(c) = b^2 - 4*a*(-1 + c/2); hasTwoPositiveRoots(c) = getDiscriminant(c) > 0 and -b - sqrt(abs(getDiscriminant(c))) > 0; answer == count(filter(-100:100, hasTwoPositiveRoots))'
     rationale: |-
-      The vertex is \((2, -3)\), and the parabola rises 2 units when \(x\) is 2 units from the vertex, so its leading coefficient is \(\frac{2}{2^2} = \frac{1}{2}\). Set its equation equal to the line’s.
-      \[\tfrac{1}{2}(x - 2)^2 - 3 = mx - 9\]
-      \[\tfrac{1}{2}x^2 - (m + 2)x + 8 = 0\]
-      One intersection point means that the discriminant is zero.
-      \[(m + 2)^2 - 16 = 0\]
-      So \(m = 2\) or \(m = -6\). Substitute the negative value into the quadratic equation, and multiply by 2.
-      \[x^2 + 8x + 16 = 0\]
-      Its only solution is \(x = -4\), and the line gives the \(y\)-coordinate.
-      \[b = -6(-4) - 9 = 15\]
+      The vertex is \((2, -3)\), and the parabola rises 2 units when \(x\) is 2 units from the vertex, so its leading coefficient is \(\frac{2}{2^2} = \frac{1}{2}\). Doubling its equation gives \(2y = (x - 2)^2 - 6\). Substitute this into the line’s equation, and complete the square.
+      \[x^2 - 10x + c - 2 = 0\]
+      \[x = 5 \pm \sqrt{27 - c}\]
+      The two values are real and distinct when \(27 - c\) is positive. The lesser one is positive only when the radical is less than 5.
+      \[0 < 27 - c < 25\]
+      \[2 < c < 27\]
+      The integers from 3 through 26 make 24 possible values.
 
   - id: nle-105
     difficulty: easy
@@ -158,26 +155,24 @@ questions:
     difficulty: easy
     topic: verify-nonlinear-solution
     stem: |-
-      For which value of \(t\) is the equation \(\sqrt{t - 4} = 6\) true?
+      For which value of \(t\) is the equation \(t - \sqrt{t} = 12\) true?
     choices:
-      - text: '10'
+      - text: '4'
         mistake: |-
-          This solves \(t - 4 = 6\) and overlooks the square root. It makes the left side \(\sqrt{6}\), which is less than 3.
+          This is the value of \(\sqrt{t}\) at the solution, not of \(t\) itself. Substituting 4 makes the left side \(4 - 2\), which is only 2.
+      - text: '9'
+        mistake: |-
+          This adds the square root, since \(9 + 3 = 12\). The equation subtracts it, so substituting 9 makes the left side equal 6.
+      - text: '12'
+        mistake: |-
+          This overlooks the square root term. Subtracting \(\sqrt{12}\) from 12 leaves less than 12, so \(t\) has to be greater than that.
       - text: '16'
-        mistake: |-
-          This doubles 6 instead of squaring it before adding 4. It makes the left side \(\sqrt{12}\), which is between 3 and 4.
-      - text: '32'
-        mistake: |-
-          Squaring 6 to get 36 is right, but this then subtracts 4. To undo the subtraction under the root, you need to add 4.
-      - text: '40'
         correct: true
-    check: 'sqrt(answer - 4) == 6'
+    check: 'answer - sqrt(answer) == 12'
     rationale: |-
-      The only number whose square root is 6 is 36, so the expression under the root must equal 36.
-      \[t - 4 = 36\]
-      \[t = 40\]
-      With a square root equation, it is a good habit to put the result back into the original and confirm that both sides agree.
-      \[\sqrt{40 - 4} = \sqrt{36} = 6\]
+      A value satisfies an equation when it makes the two sides equal, so you can test the choices directly. Something positive is subtracted from \(t\) to leave 12, so try a value greater than 12. Take the square root first, and then subtract.
+      \[16 - \sqrt{16} = 16 - 4 = 12\]
+      The result matches the right side, so the equation is true when \(t = 16\).
 
   - id: nle-108
     difficulty: medium
@@ -205,7 +200,7 @@ questions:
       \[x^2 = 9\]
       Since \(x\) is negative, \(x = -3\). Use the linear equation to find \(y\), because it settles the sign: \(y = 4(-3) = -12\).
       \[x + y = -3 + (-12) = -15\]
-      Calculator: Graph both equations, and read the intersection point to the left of the \(y\)-axis, \((-3, -12)\).
+      Calculator: graph both equations, and read the intersection point to the left of the \(y\)-axis, \((-3, -12)\).
 
   - id: nle-109
     difficulty: hard
@@ -236,7 +231,7 @@ questions:
       \[c^2 + 12c - 64 < 0\]
       \[(c + 16)(c - 4) < 0\]
       The product is negative when \(-16 < c < 4\). The integers from \(-15\) through 3 include 15 negative values, zero, and 3 positive values, for 19 in all.
-      Calculator: Graph the discriminant as \(y = (4x - 6)^2 - 20(x^2 - 11)\). It is positive between its zeros, \(-16\) and 4.
+      Calculator: graph the discriminant as \(y = (4x - 6)^2 - 20(x^2 - 11)\). It is positive between its zeros, \(-16\) and 4.
 
   - id: nle-110
     difficulty: hard
