@@ -89,7 +89,7 @@ forms:
       - trn-098
       - rhs-087
       - rhs-052
-      - rhs-088
+      - rhs-094
   - id: rw-m1-2
     route: none
     questionIds:
@@ -148,8 +148,8 @@ forms:
       - trn-064
       - trn-105
       - trn-045
-      - rhs-002
-      - rhs-065
+      - rhs-089
+      - rhs-007
   - id: rw-hard-2
     route: hard
     questionIds:
@@ -176,7 +176,7 @@ forms:
       - fss-023
       - fss-018
       - trn-005
-      - trn-020
+      - trn-023
       - rhs-054
       - rhs-031
       - rhs-023
@@ -207,9 +207,9 @@ forms:
       - trn-043
       - trn-012
       - trn-100
-      - rhs-089
-      - rhs-076
-      - rhs-085
+      - rhs-063
+      - rhs-045
+      - rhs-083
   - id: rw-easy-3
     route: easy
     questionIds:
@@ -239,7 +239,7 @@ forms:
       - trn-108
       - trn-087
       - rhs-030
-      - rhs-093
+      - rhs-097
   - id: rw-hard-3
     route: hard
     questionIds:
@@ -267,9 +267,9 @@ forms:
       - fss-078
       - trn-019
       - trn-062
-      - rhs-055
-      - rhs-062
-      - rhs-091
+      - rhs-057
+      - rhs-003
+      - rhs-046
   - id: rw-m1-4
     route: none
     questionIds:
@@ -296,10 +296,10 @@ forms:
       - fss-044
       - trn-103
       - trn-093
-      - trn-063
+      - trn-018
       - rhs-092
-      - rhs-067
-      - rhs-107
+      - rhs-071
+      - rhs-042
   - id: rw-easy-4
     route: easy
     questionIds:
@@ -324,12 +324,12 @@ forms:
       - bnd-060
       - fss-141
       - bnd-009
-      - trn-051
+      - trn-095
       - trn-004
       - trn-084
-      - rhs-017
-      - rhs-097
-      - rhs-096
+      - rhs-034
+      - rhs-037
+      - rhs-098
   - id: rw-hard-4
     route: hard
     questionIds:
@@ -355,10 +355,10 @@ forms:
       - bnd-013
       - bnd-140
       - fss-031
-      - trn-076
-      - trn-072
-      - trn-007
-      - rhs-057
+      - trn-015
+      - trn-070
+      - trn-075
+      - rhs-062
       - rhs-020
   - id: rw-m1-5
     route: none
@@ -385,11 +385,11 @@ forms:
       - fss-058
       - fss-005
       - bnd-117
-      - trn-071
-      - trn-024
+      - trn-009
+      - trn-035
       - rhs-021
-      - rhs-035
-      - rhs-078
+      - rhs-100
+      - rhs-070
   - id: rw-easy-5
     route: easy
     questionIds:
@@ -414,12 +414,12 @@ forms:
       - fss-136
       - bnd-084
       - fss-041
-      - trn-014
-      - trn-008
-      - trn-001
-      - rhs-066
-      - rhs-048
-      - rhs-042
+      - trn-021
+      - trn-056
+      - trn-092
+      - rhs-069
+      - rhs-102
+      - rhs-044
   - id: rw-hard-5
     route: hard
     questionIds:
@@ -445,11 +445,11 @@ forms:
       - bnd-104
       - bnd-124
       - fss-059
+      - trn-031
       - trn-033
-      - trn-070
-      - trn-078
+      - trn-107
       - rhs-006
-      - rhs-049
+      - rhs-072
   - id: rw-m1-6
     route: none
     questionIds:
@@ -475,9 +475,9 @@ forms:
       - fss-084
       - fss-046
       - bnd-130
-      - trn-099
-      - trn-058
-      - rhs-102
+      - trn-014
+      - trn-106
+      - rhs-101
       - rhs-032
       - rhs-005
   - id: rw-easy-6
@@ -504,12 +504,12 @@ forms:
       - bnd-030
       - fss-139
       - bnd-046
-      - trn-021
+      - trn-001
+      - trn-028
       - trn-102
-      - trn-106
-      - rhs-069
+      - rhs-073
       - rhs-014
-      - rhs-009
+      - rhs-088
   - id: rw-hard-6
     route: hard
     questionIds:
@@ -534,12 +534,12 @@ forms:
       - bnd-101
       - fss-117
       - fss-140
-      - trn-028
-      - trn-010
-      - trn-018
-      - rhs-071
-      - rhs-029
+      - trn-011
+      - trn-059
+      - trn-036
+      - rhs-009
       - rhs-013
+      - rhs-016
   - id: rw-m1-7
     route: none
     questionIds:
@@ -566,10 +566,10 @@ forms:
       - bnd-132
       - fss-068
       - fss-072
-      - trn-011
-      - trn-050
-      - rhs-012
-      - rhs-011
+      - trn-041
+      - trn-080
+      - rhs-095
+      - rhs-058
   - id: rw-easy-7
     route: easy
     questionIds:
@@ -594,12 +594,12 @@ forms:
       - fss-144
       - fss-093
       - bnd-037
-      - trn-047
-      - trn-089
-      - trn-081
-      - rhs-079
-      - rhs-095
-      - rhs-050
+      - trn-017
+      - trn-110
+      - trn-016
+      - rhs-082
+      - rhs-017
+      - rhs-106
   - id: rw-hard-7
     route: hard
     questionIds:
@@ -624,12 +624,12 @@ forms:
       - bnd-003
       - fss-107
       - bnd-062
-      - trn-037
-      - trn-049
-      - trn-023
+      - trn-024
+      - trn-052
+      - trn-044
       - rhs-061
-      - rhs-098
-      - rhs-094
+      - rhs-091
+      - rhs-109
   - id: rw-m1-8
     route: none
     questionIds:
@@ -656,10 +656,10 @@ forms:
       - bnd-071
       - fss-115
       - fss-137
-      - trn-040
+      - trn-025
       - trn-006
-      - rhs-106
-      - rhs-101
+      - rhs-076
+      - rhs-029
   - id: rw-easy-8
     route: easy
     questionIds:
@@ -684,12 +684,12 @@ forms:
       - bnd-080
       - fss-074
       - bnd-123
-      - trn-092
-      - trn-030
-      - trn-110
+      - trn-060
+      - trn-086
+      - trn-097
       - rhs-004
-      - rhs-100
-      - rhs-010
+      - rhs-011
+      - rhs-065
   - id: rw-hard-8
     route: hard
     questionIds:
@@ -714,9 +714,9 @@ forms:
       - bnd-122
       - fss-062
       - fss-042
-      - trn-041
-      - trn-054
-      - trn-026
-      - rhs-083
-      - rhs-026
-      - rhs-046
+      - trn-089
+      - trn-067
+      - trn-010
+      - rhs-107
+      - rhs-085
+      - rhs-104

@@ -51,9 +51,9 @@ questions:
     stem: |-
       Three years ago, a restoration team planted 200 coral fragments on each of 90 reefs: 60 shallow reefs and 30 deep reefs. This year, a biologist selected 20 of the shallow reefs at random and found that 75% of the fragments planted on them were still alive. She then measured a random sample of the living fragments on those 20 reefs and found that 60% of the sample had doubled in length since being planted. Which of the following conclusions is best supported by these results?
     choices:
-      - text: 'Less than 50% of the fragments planted on the 60 shallow reefs doubled in length.'
+      - text: 'More than 25% of the fragments planted on the 30 deep reefs doubled in length.'
         mistake: |-
-          About 45% of these fragments both survived and doubled, but that is only a minimum. The other fragments include dead ones, which weren’t measured and may have doubled before dying.
+          A claim this modest sounds safe, but no deep reef could have been selected. The results say nothing about those reefs, where perhaps no fragment doubled at all.
       - text: 'More than 50% of the fragments now living on the 90 reefs doubled in length.'
         mistake: |-
           The 60% describes living fragments on shallow reefs. If all 6,000 deep fragments lived without doubling, the overall share would be about 5,400 of 15,000, or 36%.

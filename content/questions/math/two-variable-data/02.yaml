@@ -54,7 +54,7 @@ questions:
     check: 'm = (60 - 30)/(30 - 10); area = 10 + (answer/100 - 30)/m; 100*(30 + m*(1.25*area - 10)) - answer == 900'
 
   - id: tvd-028
-    difficulty: hard
+    difficulty: medium
     topic: fit-slope-scaled-units
     context: true
     figure:

@@ -1,5 +1,5 @@
 eqx-051:
-  hash: d5fcdf
+  hash: 780ff2
   answer: B
   ratedDifficulty: easy
   firstPass:
@@ -206,7 +206,7 @@ eqx-073:
     authoredDifficulty: easy
     ratedDifficulty: easy
 eqx-074:
-  hash: ff0640
+  hash: e3b651
   answer: A
   ratedDifficulty: medium
   firstPass:
@@ -215,8 +215,8 @@ eqx-074:
     authoredDifficulty: medium
     ratedDifficulty: medium
 eqx-075:
-  hash: 9790f3
-  answer: "29"
+  hash: f91bbe
+  answer: 3/2
   ratedDifficulty: medium
   firstPass:
     agreed: true

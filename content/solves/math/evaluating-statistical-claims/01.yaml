@@ -17,9 +17,9 @@ esc-002:
     authoredDifficulty: medium
     ratedDifficulty: medium
 esc-003:
-  hash: "695e95"
+  hash: 09f703
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false
@@ -62,7 +62,7 @@ esc-007:
     authoredDifficulty: easy
     ratedDifficulty: easy
 esc-008:
-  hash: 958f4d
+  hash: 54fa57
   answer: C
   ratedDifficulty: easy
   firstPass:
@@ -98,9 +98,9 @@ esc-011:
     authoredDifficulty: medium
     ratedDifficulty: easy
 esc-012:
-  hash: 25debc
+  hash: d6def1
   answer: B
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

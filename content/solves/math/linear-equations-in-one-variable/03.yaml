@@ -125,9 +125,9 @@ le1-064:
     authoredDifficulty: medium
     ratedDifficulty: medium
 le1-065:
-  hash: 79561f
+  hash: 6a30df
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -80,9 +80,9 @@ le2-009:
     authoredDifficulty: medium
     ratedDifficulty: medium
 le2-010:
-  hash: 6ffe44
+  hash: eec2e5
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -1,5 +1,5 @@
 lfn-051:
-  hash: 5fc0a3
+  hash: 712c7a
   answer: B
   ratedDifficulty: easy
   firstPass:
@@ -71,9 +71,9 @@ lfn-058:
     authoredDifficulty: medium
     ratedDifficulty: medium
 lfn-059:
-  hash: 1b638e
+  hash: 8b5643
   answer: D
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

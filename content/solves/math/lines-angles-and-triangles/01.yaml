@@ -17,7 +17,7 @@ lat-002:
     authoredDifficulty: easy
     ratedDifficulty: easy
 lat-003:
-  hash: eb5f4c
+  hash: 554e9f
   answer: B
   ratedDifficulty: medium
   firstPass:

@@ -98,7 +98,7 @@ lat-036:
     authoredDifficulty: hard
     ratedDifficulty: hard
 lat-037:
-  hash: 19dff6
+  hash: "913871"
   answer: A
   ratedDifficulty: easy
   firstPass:

@@ -161,7 +161,7 @@ nle-018:
     authoredDifficulty: hard
     ratedDifficulty: hard
 nle-019:
-  hash: 5affb5
+  hash: 82ff3e
   answer: B
   ratedDifficulty: easy
   firstPass:
@@ -170,7 +170,7 @@ nle-019:
     authoredDifficulty: easy
     ratedDifficulty: easy
 nle-020:
-  hash: d23021
+  hash: 183c6f
   answer: D
   ratedDifficulty: easy
   firstPass:
@@ -197,9 +197,9 @@ nle-022:
     authoredDifficulty: medium
     ratedDifficulty: medium
 nle-023:
-  hash: 4c52c0
-  answer: 37/4
-  ratedDifficulty: medium
+  hash: a454a4
+  answer: 11/2
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -53,8 +53,8 @@ nle-081:
     authoredDifficulty: medium
     ratedDifficulty: medium
 nle-082:
-  hash: 68cfe3
-  answer: "12"
+  hash: 006ad7
+  answer: "13"
   ratedDifficulty: hard
   firstPass:
     agreed: true

@@ -1,6 +1,6 @@
 nle-101:
-  hash: 1f34b2
-  answer: "7.2"
+  hash: fcd00e
+  answer: "67.2"
   ratedDifficulty: hard
   firstPass:
     agreed: true
@@ -26,8 +26,8 @@ nle-103:
     authoredDifficulty: medium
     ratedDifficulty: medium
 nle-104:
-  hash: "630520"
-  answer: "15"
+  hash: 8ad207
+  answer: "24"
   ratedDifficulty: hard
   firstPass:
     agreed: true
@@ -53,7 +53,7 @@ nle-106:
     authoredDifficulty: easy
     ratedDifficulty: easy
 nle-107:
-  hash: c39b78
+  hash: 3c8ca5
   answer: D
   ratedDifficulty: easy
   firstPass:

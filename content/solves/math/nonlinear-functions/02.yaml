@@ -44,7 +44,7 @@ nlf-030:
     authoredDifficulty: hard
     ratedDifficulty: hard
 nlf-031:
-  hash: f7b74c
+  hash: 9140d4
   answer: A
   ratedDifficulty: easy
   firstPass:
@@ -188,7 +188,7 @@ nlf-046:
     authoredDifficulty: medium
     ratedDifficulty: medium
 nlf-047:
-  hash: e7ec28
+  hash: fd2392
   answer: C
   ratedDifficulty: hard
   firstPass:

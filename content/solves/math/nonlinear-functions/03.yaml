@@ -179,7 +179,7 @@ nlf-070:
     authoredDifficulty: hard
     ratedDifficulty: hard
 nlf-071:
-  hash: "3e2139"
+  hash: a9f467
   answer: A
   ratedDifficulty: hard
   firstPass:

@@ -1,5 +1,5 @@
 nlf-076:
-  hash: a21469
+  hash: 54b4fd
   answer: D
   ratedDifficulty: medium
   firstPass:

@@ -152,9 +152,9 @@ pct-017:
     authoredDifficulty: hard
     ratedDifficulty: hard
 pct-018:
-  hash: c65455
+  hash: 43a950
   answer: C
-  ratedDifficulty: medium
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -125,7 +125,7 @@ prb-014:
     authoredDifficulty: medium
     ratedDifficulty: medium
 prb-015:
-  hash: e342ef
+  hash: 40ef13
   answer: C
   ratedDifficulty: hard
   firstPass:

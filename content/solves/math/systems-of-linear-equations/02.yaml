@@ -197,9 +197,9 @@ sys-047:
     authoredDifficulty: hard
     ratedDifficulty: hard
 sys-048:
-  hash: cae97d
-  answer: "270"
-  ratedDifficulty: medium
+  hash: 91a6c9
+  answer: "315"
+  ratedDifficulty: hard
   firstPass:
     agreed: true
     flagged: false

@@ -1,5 +1,5 @@
 sys-051:
-  hash: 84b963
+  hash: 9a765a
   answer: C
   ratedDifficulty: medium
   firstPass:
@@ -197,7 +197,7 @@ sys-072:
     authoredDifficulty: easy
     ratedDifficulty: easy
 sys-073:
-  hash: 686d07
+  hash: 231a2d
   answer: B
   ratedDifficulty: easy
   firstPass:

@@ -1,5 +1,5 @@
 sys-076:
-  hash: 25874e
+  hash: 975fa6
   answer: C
   ratedDifficulty: hard
   firstPass:
