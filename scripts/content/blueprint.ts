@@ -88,14 +88,6 @@ export const MATH_SHARE_RANGES = {
 export type FormRoute = ModuleForm['route'];
 export const FORM_ROUTES: readonly FormRoute[] = ['none', 'easy', 'hard'];
 export const FORM_COUNT_PER_ROUTE = 8;
-export const FORM_QUESTION_COUNTS: Record<Section, number> = {
-  RW: 27,
-  MATH: 22,
-};
-export const FORM_TIME_LIMITS_SEC: Record<Section, number> = {
-  RW: 1920,
-  MATH: 2100,
-};
 export const FORM_NUMERIC_ENTRY_RANGES: Record<Section, Range> = {
   RW: [0, 0],
   MATH: [5, 7],

@@ -20,6 +20,7 @@ async function buildBank(): Promise<void> {
     ...listFiles('src/domain/bank', '.ts'),
     ...listFiles('src/domain/search', '.ts'),
     ...listFiles('src/assets/fonts', '.ttf'),
+    'src/domain/scoring.ts',
     'package-lock.json',
   ]);
   const fingerprint =

@@ -16,7 +16,7 @@ import type {
   ModuleForm,
   Question,
 } from '../../src/domain/bank/types';
-import { FORM_TIME_LIMITS_SEC } from './blueprint';
+import { SECTION_RULES } from '../../src/domain/scoring';
 import { formatFinding, NO_ID, type Finding } from './lint/finding';
 import {
   flashcardFileSchema,
@@ -231,7 +231,7 @@ export function convertToForms({
     stage: form.route === 'none' ? 1 : 2,
     route: form.route,
     questionIds: form.questionIds,
-    timeLimitSec: FORM_TIME_LIMITS_SEC[section],
+    timeLimitSec: SECTION_RULES[section].moduleMinutes * 60,
   }));
 }
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { figureSchema } from '../../src/domain/bank/figureSchema';
-import { DIFFICULTIES, DOMAINS, SECTIONS, SUBSKILLS } from '../../src/domain/bank/taxonomy';
+import {
+  DIFFICULTIES,
+  DOMAINS,
+  SECTIONS,
+  SUBSKILLS,
+} from '../../src/domain/bank/taxonomy';
+import { FORM_ROUTES } from './blueprint';
 
 const text = z.string().trim().min(1);
 const textOrNumber = z.union([text, z.number().transform(String)]);
@@ -15,8 +21,14 @@ const choiceSchema = z
     correct: z.literal(true).optional(),
     mistake: text.optional(),
   })
-  .refine(choice => (choice.text === undefined) !== (choice.figure === undefined), 'a choice requires exactly one of text and figure')
-  .refine(choice => (choice.correct === undefined) !== (choice.mistake === undefined), 'a choice requires exactly one of correct and mistake');
+  .refine(
+    choice => (choice.text === undefined) !== (choice.figure === undefined),
+    'a choice requires exactly one of text and figure',
+  )
+  .refine(
+    choice => (choice.correct === undefined) !== (choice.mistake === undefined),
+    'a choice requires exactly one of correct and mistake',
+  );
 
 export const sourceQuestionSchema = z
   .strictObject({
@@ -32,8 +44,17 @@ export const sourceQuestionSchema = z
     check: text.optional(),
     rationale: text,
   })
-  .refine(question => (question.choices === undefined) !== (question.answers === undefined), 'a question requires exactly one of choices and answers')
-  .refine(question => question.choices === undefined || question.choices.filter(choice => choice.correct).length === 1, 'choices requires exactly one entry with correct: true');
+  .refine(
+    question =>
+      (question.choices === undefined) !== (question.answers === undefined),
+    'a question requires exactly one of choices and answers',
+  )
+  .refine(
+    question =>
+      question.choices === undefined ||
+      question.choices.filter(choice => choice.correct).length === 1,
+    'choices requires exactly one entry with correct: true',
+  );
 
 export const questionFileSchema = z.strictObject({
   subskill: z.enum(SUBSKILLS),
@@ -42,16 +63,20 @@ export const questionFileSchema = z.strictObject({
 
 export const flashcardFileSchema = z.strictObject({
   domain: z.enum(DOMAINS),
-  flashcards: z.array(z.strictObject({ id: contentId, front: text, back: text })),
+  flashcards: z.array(
+    z.strictObject({ id: contentId, front: text, back: text }),
+  ),
 });
 
 export const formFileSchema = z.strictObject({
   section: z.enum(SECTIONS),
-  forms: z.array(z.strictObject({
-    id: contentId,
-    route: z.enum(['none', 'easy', 'hard']),
-    questionIds: z.array(contentId),
-  })),
+  forms: z.array(
+    z.strictObject({
+      id: contentId,
+      route: z.enum(FORM_ROUTES),
+      questionIds: z.array(contentId),
+    }),
+  ),
 });
 
 export type SourceQuestion = z.output<typeof sourceQuestionSchema>;

@@ -15,11 +15,10 @@ import {
   type Bank,
   type BundledContent,
 } from '../../../src/services/bankLoader';
+import { FORM_ROUTES } from '../blueprint';
 import { buildMathTable } from './buildMathTable';
 import { collectTex } from './collectTex';
 import { sampleCurve } from './sampleCurve';
-
-const FORM_ROUTES = ['none', 'easy', 'hard'] as const;
 
 function addPolylines(figure: Figure): Figure {
   if (!('curves' in figure)) {

@@ -8,13 +8,10 @@ import {
   type Section,
   type Subskill,
 } from '../../../src/domain/bank/taxonomy';
-import type { RandomSource } from '../../../src/domain/random';
-import {
-  FORM_DOMAIN_RANGES,
-  FORM_QUESTION_COUNTS,
-  MIN_QUESTION_COUNTS,
-} from '../blueprint';
 import { sumValues } from '../../../src/domain/collections';
+import type { RandomSource } from '../../../src/domain/random';
+import { SECTION_RULES } from '../../../src/domain/scoring';
+import { FORM_DOMAIN_RANGES, MIN_QUESTION_COUNTS } from '../blueprint';
 import { findMinimum } from '../collections';
 
 /**
@@ -25,9 +22,9 @@ export function planSubskills(
   section: Section,
   previousSubskills: readonly Subskill[],
 ): Subskill[] {
+  const { questionsPerModule } = SECTION_RULES[section];
   const subskills = DOMAINS_BY_SECTION[section].flatMap(getSubskills);
-  const totalSlotCount =
-    previousSubskills.length + FORM_QUESTION_COUNTS[section];
+  const totalSlotCount = previousSubskills.length + questionsPerModule;
   const blueprintCount = sumValues(
     subskills.map(subskill => MIN_QUESTION_COUNTS[subskill]),
   );
@@ -44,7 +41,7 @@ export function planSubskills(
             .length < FORM_DOMAIN_RANGES[domain][boundIndex],
       )
       .flatMap(getSubskills);
-  while (planned.length < FORM_QUESTION_COUNTS[section]) {
+  while (planned.length < questionsPerModule) {
     const belowMinimum = listSubskillsBelow(0);
     planned.push(
       findMinimum(

@@ -1,10 +1,10 @@
 import { DOMAINS_BY_SECTION } from '../../../../src/domain/bank/taxonomy';
+import { SECTION_RULES } from '../../../../src/domain/scoring';
 import {
   FORM_DIFFICULTY_COUNTS,
   FORM_DIFFICULTY_TOLERANCE,
   FORM_DOMAIN_RANGES,
   FORM_NUMERIC_ENTRY_RANGES,
-  FORM_QUESTION_COUNTS,
   isInRange,
   type Range,
 } from '../../blueprint';
@@ -29,11 +29,12 @@ export const formComposition: Rule<ResolvedForm> = {
   name: 'form-composition',
   findViolations(form) {
     const { section, route, questions } = form;
+    const { questionsPerModule } = SECTION_RULES[section];
     const domains = listFormDomains(form);
     return [
       ...findCountViolations('questions', questions.length, [
-        FORM_QUESTION_COUNTS[section],
-        FORM_QUESTION_COUNTS[section],
+        questionsPerModule,
+        questionsPerModule,
       ]),
       ...DOMAINS_BY_SECTION[section].flatMap(domain =>
         findCountViolations(
