@@ -6,6 +6,7 @@ import {
   writeCache,
   writeFileIfChanged,
 } from './bankBuild/fileCache';
+import { runCommand } from './runCommand';
 
 const OUTPUT_DIRECTORY = 'src/assets/bank';
 const CACHE_NAME = 'outputHash';
@@ -45,7 +46,4 @@ async function buildBank(): Promise<void> {
   writeCache(CACHE_NAME, fingerprint, hashOutput());
 }
 
-buildBank().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(buildBank);

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
@@ -17,6 +17,7 @@ import type {
   Question,
 } from '../../src/domain/bank/types';
 import { SECTION_RULES } from '../../src/domain/scoring';
+import { listFiles } from './bankBuild/fileCache';
 import { formatFinding, NO_ID, type Finding } from './lint/finding';
 import {
   flashcardFileSchema,
@@ -28,6 +29,7 @@ import {
 
 /** Relative to the repository root, which is the working directory of npm scripts. */
 export const CONTENT_DIRECTORY = 'content';
+export const QUESTION_DIRECTORY = join(CONTENT_DIRECTORY, 'questions');
 
 export interface QuestionFile {
   path: string;
@@ -135,26 +137,16 @@ export function loadQuestionFile(path: string): QuestionFile {
   return requireValidData(parseQuestionFile(path));
 }
 
-function listYamlFiles(directory: string): string[] {
-  if (!existsSync(directory)) {
-    return [];
-  }
-  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter(name => name.endsWith('.yaml'))
-    .sort()
-    .map(name => join(directory, name));
-}
-
 export function listQuestionFiles(): string[] {
-  return listYamlFiles(join(CONTENT_DIRECTORY, 'questions'));
+  return listFiles(QUESTION_DIRECTORY, '.yaml');
 }
 
 export function listFlashcardFiles(): string[] {
-  return listYamlFiles(join(CONTENT_DIRECTORY, 'flashcards'));
+  return listFiles(join(CONTENT_DIRECTORY, 'flashcards'), '.yaml');
 }
 
 export function listFormFiles(): string[] {
-  return listYamlFiles(join(CONTENT_DIRECTORY, 'forms'));
+  return listFiles(join(CONTENT_DIRECTORY, 'forms'), '.yaml');
 }
 
 export function getFormFilePath(section: Section): string {

@@ -1,5 +1,5 @@
-import { parseMarkup } from '../../../src/domain/bank/markup';
 import type { BundledContent } from '../../../src/services/bankLoader';
+import { listTexExpressions } from '../lint/text';
 
 function listStrings(value: unknown): string[] {
   if (typeof value === 'string') {
@@ -8,14 +8,6 @@ function listStrings(value: unknown): string[] {
   return typeof value === 'object' && value !== null
     ? Object.values(value).flatMap(listStrings)
     : [];
-}
-
-function listTex(markup: string): string[] {
-  return parseMarkup(markup).flatMap(block =>
-    block.kind === 'displayMath'
-      ? [block.tex]
-      : block.spans.flatMap(span => (span.kind === 'math' ? [span.tex] : [])),
-  );
 }
 
 /** Maps each TeX expression in any text field of `content` to the id of the first item that has it. */
@@ -28,7 +20,7 @@ export function collectTex({
   for (const item of [...questions, ...flashcards, ...referenceSheet]) {
     for (const tex of listStrings(item)
       .filter(text => text.includes('\\'))
-      .flatMap(listTex)) {
+      .flatMap(listTexExpressions)) {
       if (!itemIdsByTex.has(tex)) {
         itemIdsByTex.set(tex, 'id' in item ? item.id : item.title);
       }

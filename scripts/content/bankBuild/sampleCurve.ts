@@ -4,6 +4,7 @@ import type {
   FigureCurve,
   FigurePoint,
 } from '../../../src/domain/bank/figureSchema';
+import { clampValue } from '../../../src/domain/figures/coordinates';
 
 type CurveFunction = (x: number) => number;
 
@@ -20,7 +21,7 @@ function getLength(axis: FigureAxis): number {
 }
 
 function clampToAxis(value: number, axis: FigureAxis): number {
-  return Math.min(Math.max(value, axis.min), axis.max);
+  return clampValue(value, axis.min, axis.max);
 }
 
 function roundForAxis(value: number, axis: FigureAxis): number {
@@ -149,10 +150,7 @@ export function sampleCurve(
   const margin = curve.shade ? SHADED_MARGIN * getLength(yAxis) : 0;
   const evaluate: CurveFunction = x => {
     const y = Number(expression.evaluate({ x }));
-    const clampedY = Math.min(
-      Math.max(y, yAxis.min - margin),
-      yAxis.max + margin,
-    );
+    const clampedY = clampValue(y, yAxis.min - margin, yAxis.max + margin);
     return curve.shade || y === clampedY ? clampedY : NaN;
   };
   const fromX = clampToAxis(curve.from ?? xAxis.min, xAxis);

@@ -1,10 +1,10 @@
 import type { MathNode } from 'mathjs';
 import { parseMarkup, type MarkupBlock } from '../../../src/domain/bank/markup';
+import { getErrorMessage } from '../errorMessage';
 import type { SourceChoice } from '../sourceSchema';
 import { COMPARISON_OPERATORS, convertTexToMathjs } from './convertTex';
 import {
   createSampleScopes,
-  getErrorMessage,
   listVariables,
   math,
   removeParentheses,

@@ -69,7 +69,3 @@ export function splitOperands(
     ? content.args.flatMap(operand => splitOperands(operand, operators))
     : [content];
 }
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}

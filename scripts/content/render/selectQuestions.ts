@@ -6,6 +6,7 @@ import {
   convertToQuestion,
   listQuestionFiles,
   parseQuestionFile,
+  QUESTION_DIRECTORY,
 } from '../loadContent';
 
 export interface Selection {
@@ -42,7 +43,7 @@ function selectId(id: string): Selection {
     entries,
     findings: [
       ...files.flatMap(file => file.findings),
-      { path: 'content/questions', id, rule: 'input', message },
+      { path: QUESTION_DIRECTORY, id, rule: 'input', message },
     ],
   };
 }

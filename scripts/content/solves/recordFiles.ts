@@ -5,6 +5,7 @@ import { z } from 'zod';
 import {
   CONTENT_DIRECTORY,
   parseYamlFile,
+  QUESTION_DIRECTORY,
   requireValidData,
 } from '../loadContent';
 import { solveRecordSchema, type SolveRecord } from './solveRecord';
@@ -16,7 +17,7 @@ function getRecordFilePath(questionFilePath: string): string {
   return join(
     CONTENT_DIRECTORY,
     'solves',
-    relative(join(CONTENT_DIRECTORY, 'questions'), questionFilePath),
+    relative(QUESTION_DIRECTORY, questionFilePath),
   );
 }
 

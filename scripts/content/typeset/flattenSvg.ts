@@ -1,5 +1,6 @@
 import { LiteElement } from '@mathjax/src/js/adaptors/lite/Element.js';
 import type { PlacedGlyph } from '../../../src/domain/bank/mathLayout';
+import { clampValue } from '../../../src/domain/figures/coordinates';
 import {
   formatOutline,
   getOutlineBounds,
@@ -96,10 +97,6 @@ function enterViewport(
     offset: transformPoint(state, { x: x - viewX, y: y - viewY }),
     clip: getOutlineBounds([[corners]]),
   };
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Clamping equals clipping here, because a cropped part has straight edges. */

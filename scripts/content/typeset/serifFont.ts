@@ -31,7 +31,7 @@ const FONT_PARAMETERS = {
   scriptspace: 0.03,
 };
 
-function openFont(postScriptName: string): Font {
+export function openFont(postScriptName: string): Font {
   const font = create(
     readFileSync(join(FONT_DIRECTORY, `${postScriptName}.ttf`)),
   );

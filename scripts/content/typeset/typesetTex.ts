@@ -2,6 +2,7 @@ import type {
   GlyphChunk,
   MathLayout,
 } from '../../../src/domain/bank/mathLayout';
+import { getErrorMessage } from '../errorMessage';
 import { flattenSvg, type BoundedGlyph } from './flattenSvg';
 import { splitIntoRanges, type NodeRange } from './lineBreaks';
 import { parseTex, renderSvg } from './mathJax';
@@ -79,6 +80,6 @@ export async function findTexError(tex: string): Promise<string | null> {
     await layOutTex(tex);
     return null;
   } catch (error) {
-    return error instanceof Error ? error.message : String(error);
+    return getErrorMessage(error);
   }
 }

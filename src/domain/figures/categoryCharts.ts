@@ -1,4 +1,5 @@
 import type { FigureOfKind } from '../bank/figureSchema';
+import { sumValues } from '../collections';
 import {
   drawCaption,
   drawHorizontalLine,
@@ -10,7 +11,6 @@ import {
 } from './chartFrame';
 import {
   clampValue,
-  computeSum,
   createBox,
   getCenter,
   getCorners,
@@ -115,7 +115,7 @@ function drawLegend(
   });
   const entryWidths = entries.map(entry => entry.width);
   const rowWidth =
-    computeSum(entryWidths) + LEGEND_ENTRY_GAP * (entries.length - 1);
+    sumValues(entryWidths) + LEGEND_ENTRY_GAP * (entries.length - 1);
   const isRow =
     rowWidth <= maxWidth && entries.every(entry => entry.lines.length <= 1);
 

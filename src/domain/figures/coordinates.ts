@@ -17,10 +17,6 @@ export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function computeSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }

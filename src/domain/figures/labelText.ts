@@ -1,4 +1,5 @@
-import { computeSum } from './coordinates';
+import { sumValues } from '../collections';
+import { formatInteger } from '../format';
 
 export interface TextRun {
   text: string;
@@ -38,7 +39,7 @@ const UPRIGHT_LETTER_PAIRS = new Set(
 export function estimateTextWidth(text: string, fontSize: number): number {
   return (
     fontSize *
-    computeSum(
+    sumValues(
       [...text].map(character => WIDTH_BY_CHARACTER.get(character) ?? 1),
     )
   );
@@ -160,7 +161,7 @@ export function wrapText(
 export function formatNumber(value: number, groupsThousands = true): string {
   const digits = String(Number(Math.abs(value).toFixed(8)));
   const grouped = groupsThousands
-    ? digits.replace(/^\d+/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','))
+    ? digits.replace(/^\d+/, whole => formatInteger(Number(whole)))
     : digits;
   return value < 0 && digits !== '0' ? `−${grouped}` : grouped;
 }

@@ -1,5 +1,5 @@
 import { createMathTable } from '../bank/mathLayout';
-import { computeSum } from './coordinates';
+import { sumValues } from '../collections';
 import { layoutTable } from './tableLayout';
 
 const WIDE_CHUNK = { width: 6000, ascent: 700, descent: 0, glyphs: [] };
@@ -21,7 +21,7 @@ function layoutRow(columns: string[], row: string[], width: number) {
 
 test('does not stretch a narrow table', () => {
   const { columnWidths } = layoutRow(['x', 'y'], ['1', '2'], 358);
-  expect(computeSum(columnWidths)).toBeLessThan(120);
+  expect(sumValues(columnWidths)).toBeLessThan(120);
 });
 
 test('sizes a column by its typeset math', () => {
@@ -36,7 +36,7 @@ test('sizes a column by its typeset math', () => {
 test('wraps a long header to fit the width', () => {
   const { columnWidths, overflows } = layoutRow(WORD_COLUMNS, WORD_ROW, 358);
   expect(overflows).toBe(false);
-  expect(computeSum(columnWidths)).toBeLessThan(358);
+  expect(sumValues(columnWidths)).toBeLessThan(358);
 });
 
 test('reduces the font before it overflows', () => {

@@ -5,7 +5,7 @@ import {
   UNITS_PER_EM,
   type MathTable,
 } from '../bank/mathLayout';
-import { computeSum } from './coordinates';
+import { sumValues } from '../collections';
 import { estimateTextWidth } from './labelText';
 
 export interface TableLayout {
@@ -54,7 +54,7 @@ function measureSpan(span: InlineSpan, math: MathTable): ContentWidth {
           estimateTextWidth(chunk.replaceAll('*', ''), 1),
         )
       : layout.chunks.map(chunk => chunk.width / UNITS_PER_EM);
-  const width = computeSum(widths) + SPACE_WIDTH * widths.length;
+  const width = sumValues(widths) + SPACE_WIDTH * widths.length;
   return { min: width, max: width };
 }
 
@@ -70,15 +70,15 @@ function measureCell(markup: string, math: MathTable): ContentWidth {
     min: Math.max(MIN_CONTENT_WIDTH, ...spanWidths.map(width => width.min)),
     max: Math.max(
       MIN_CONTENT_WIDTH,
-      computeSum(spanWidths.map(width => width.max)),
+      sumValues(spanWidths.map(width => width.max)),
     ),
   };
 }
 
 /** Grows each of `widths` toward its entry of `targets`, in proportion to the difference, up to a sum of `total`. */
 function growWidths(widths: number[], targets: number[], total: number) {
-  const deficit = computeSum(targets) - computeSum(widths);
-  const surplus = Math.max(0, total - computeSum(widths));
+  const deficit = sumValues(targets) - sumValues(widths);
+  const surplus = Math.max(0, total - sumValues(widths));
   const ratio = deficit <= surplus ? 1 : surplus / deficit;
   return widths.map(
     (width, index) => width + ((targets[index] ?? width) - width) * ratio,
@@ -115,7 +115,7 @@ export function layoutTable(
     measure: 'min' | 'body' | 'max',
   ) =>
     densities.find(
-      density => computeSum(getWidths(density, measure)) <= availableWidth,
+      density => sumValues(getWidths(density, measure)) <= availableWidth,
     );
   const fittingDensity =
     findDensity(DENSITIES.slice(0, 3), 'max') ??

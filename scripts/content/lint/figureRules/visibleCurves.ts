@@ -4,7 +4,8 @@ import type {
   FigureOfKind,
 } from '../../../../src/domain/bank/figureSchema';
 import { isInRange } from '../../blueprint';
-import { getErrorMessage, listVariables, math } from '../../check/mathEngine';
+import { listVariables, math } from '../../check/mathEngine';
+import { getErrorMessage } from '../../errorMessage';
 import { selectMessages, type Rule } from '../rule';
 
 const SAMPLE_COUNT = 100;

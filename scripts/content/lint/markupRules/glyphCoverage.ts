@@ -1,17 +1,11 @@
-import { create } from 'fontkit';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { FONTS } from '../../../../src/theme/tokens';
+import { openFont } from '../../typeset/serifFont';
 import type { Rule } from '../rule';
 import { extractProse } from '../text';
 
-const FONT_DIRECTORY = join(__dirname, '../../../../src/assets/fonts');
-const FONTS = ['Regular', 'It', 'Bold'].flatMap(style => {
-  const font = create(
-    readFileSync(join(FONT_DIRECTORY, `SourceSerif4-${style}.ttf`)),
-  );
-  return 'fonts' in font ? font.fonts : [font];
-});
-const CHARACTER_SETS = FONTS.map(font => new Set(font.characterSet));
+const CHARACTER_SETS = [FONTS.serif, FONTS.serifItalic, FONTS.serifBold].map(
+  name => new Set(openFont(name).characterSet),
+);
 
 export function findMissingGlyphs(text: string): string[] {
   return [...new Set(text)]

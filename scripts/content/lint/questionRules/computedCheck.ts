@@ -5,8 +5,9 @@ import {
   type ChoiceValue,
 } from '../../check/choiceValue';
 import { evaluateCheck, parseCheck } from '../../check/evaluateCheck';
-import { areNumbersEqual, getErrorMessage } from '../../check/mathEngine';
+import { areNumbersEqual } from '../../check/mathEngine';
 import { isRestatement } from '../../check/restatement';
+import { getErrorMessage } from '../../errorMessage';
 import type { LocatedQuestion } from '../../loadContent';
 import { getChoiceName } from '../fields';
 import { selectMessages, type Rule } from '../rule';
