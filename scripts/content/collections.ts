@@ -8,20 +8,6 @@ export function computeMedian(values: readonly number[]): number {
   );
 }
 
-/** Returns NaN if `items` is empty. */
-export function computeShare<Item>(
-  items: readonly Item[],
-  predicate: (item: Item) => unknown,
-): number {
-  return items.filter(predicate).length / items.length;
-}
-
-export function formatShare(share: number, fractionDigits = 0): string {
-  return Number.isNaN(share)
-    ? '–'
-    : `${(share * 100).toFixed(fractionDigits)}%`;
-}
-
 /** Returns each item with the item that follows it. */
 export function listAdjacentPairs<Item>(
   items: readonly Item[],
@@ -34,15 +20,6 @@ export function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
   return items.flatMap((first, index) =>
     items.slice(index + 1).map((second): [Item, Item] => [first, second]),
   );
-}
-
-export function formatShareRange([minimum, maximum]: readonly [
-  number,
-  number,
-]): string {
-  return maximum === 1
-    ? `at least ${formatShare(minimum)}`
-    : `${formatShare(minimum)}–${formatShare(maximum)}`;
 }
 
 /** Returns the length of each run of equal adjacent items. */

@@ -10,10 +10,9 @@ import {
   listQuestionFiles,
   loadBankContent,
   loadQuestionFile,
-  parseYamlFile,
-  requireValidData,
   type QuestionFile,
 } from '../loadContent';
+import { parseYamlFile, requireValidData } from '../parseYaml';
 import { hashFiles, readCache, writeCache } from './fileCache';
 
 const CACHE_NAME = 'questionFiles';

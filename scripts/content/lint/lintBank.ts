@@ -7,8 +7,8 @@ import {
   listFormFiles,
   listQuestionFiles,
   locateQuestions,
-  parseYamlFile,
 } from '../loadContent';
+import { parseYamlFile } from '../parseYaml';
 import { loadSolveRecords } from '../solves/recordFiles';
 import { formFileSchema } from '../sourceSchema';
 import { currentSolves } from './bankRules/currentSolves';

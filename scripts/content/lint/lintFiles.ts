@@ -1,13 +1,13 @@
 import { basename, dirname } from 'node:path';
-import { MAX_GUESSING_RATES } from '../blueprint';
 import { groupItems } from '../../../src/domain/collections';
+import { MAX_GUESSING_RATES } from '../blueprint';
 import {
   locateQuestions,
   parseQuestionFile,
-  parseYamlFile,
   type LocatedQuestion,
   type QuestionFile,
 } from '../loadContent';
+import { parseYamlFile } from '../parseYaml';
 import { flashcardFileSchema } from '../sourceSchema';
 import { listFigureFields, listMarkupFields, type Field } from './fields';
 import { axisRange } from './figureRules/axisRange';

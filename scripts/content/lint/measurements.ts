@@ -3,10 +3,11 @@ import {
   DIFFICULTIES,
 } from '../../../src/domain/bank/taxonomy';
 import { sumValues } from '../../../src/domain/collections';
-import { computeMedian, computeShare } from '../collections';
+import { computeMedian } from '../collections';
 import { getCorrectAnswer } from '../loadContent';
 import type { SourceQuestion } from '../sourceSchema';
 import { listExplanationFields, listFigureFields } from './fields';
+import { computeShare } from './shares';
 import { countWords } from './text';
 
 type Questions = readonly SourceQuestion[];

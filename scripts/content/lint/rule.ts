@@ -1,6 +1,6 @@
 import { isInRange, type Range } from '../blueprint';
-import { formatShare, formatShareRange } from '../collections';
 import type { Finding } from './finding';
+import { formatShare, formatShareRange } from './shares';
 
 export interface Rule<Subject> {
   name: string;
@@ -18,14 +18,12 @@ export function applyRules<Subject>(
   field?: string,
 ): Finding[] {
   return rules.flatMap(rule =>
-    rule
-      .findViolations(subject)
-      .map(message => ({
-        path,
-        id,
-        rule: rule.name,
-        message: field ? `${field}: ${message}` : message,
-      })),
+    rule.findViolations(subject).map(message => ({
+      path,
+      id,
+      rule: rule.name,
+      message: field ? `${field}: ${message}` : message,
+    })),
   );
 }
 

@@ -8,7 +8,6 @@ import {
   type Section,
 } from '../../../src/domain/bank/taxonomy';
 import type { Flashcard, ModuleForm } from '../../../src/domain/bank/types';
-import { computeShare, formatShare } from '../collections';
 import type { LocatedQuestion } from '../loadContent';
 import { findSolveViolations, type SolveRecord } from '../solves/solveRecord';
 import {
@@ -24,6 +23,7 @@ import {
   countDifficulties,
   countKeyLetters,
 } from './measurements';
+import { computeShare, formatShare } from './shares';
 import {
   computeNearDuplicateShare,
   findNearDuplicatePairs,

@@ -1,5 +1,4 @@
 import { MEDIAN_PASSAGE_WORD_COUNTS } from '../blueprint';
-import { formatShare } from '../collections';
 import type { QuestionFile } from '../loadContent';
 import {
   computeStrategyRate,
@@ -13,6 +12,7 @@ import {
   countDifficulties,
   countKeyLetters,
 } from './measurements';
+import { formatShare } from './shares';
 
 function summarizeStrategies({ questions }: QuestionFile): string {
   const sentenceQuestions = questions.filter(hasSentenceChoices);

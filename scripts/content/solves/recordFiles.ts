@@ -2,12 +2,8 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 import { stringify } from 'yaml';
 import { z } from 'zod';
-import {
-  CONTENT_DIRECTORY,
-  parseYamlFile,
-  QUESTION_DIRECTORY,
-  requireValidData,
-} from '../loadContent';
+import { CONTENT_DIRECTORY, QUESTION_DIRECTORY } from '../loadContent';
+import { parseYamlFile, requireValidData } from '../parseYaml';
 import { solveRecordSchema, type SolveRecord } from './solveRecord';
 
 const recordFileSchema = z.record(z.string(), solveRecordSchema);

@@ -9,7 +9,6 @@ import {
   SECTION_HARD_SHARE_RANGE,
   type Range,
 } from '../../blueprint';
-import { computeShare } from '../../collections';
 import type { LocatedQuestion } from '../../loadContent';
 import {
   getGroupLocation,
@@ -17,6 +16,7 @@ import {
   type BankQuestions,
 } from '../locatedBank';
 import { findShareViolations, locateMessages, type BankRule } from '../rule';
+import { computeShare } from '../shares';
 
 function findDifficultyViolations(
   questions: LocatedQuestion[],

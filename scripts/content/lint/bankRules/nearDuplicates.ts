@@ -1,9 +1,9 @@
 import { SECTIONS } from '../../../../src/domain/bank/taxonomy';
-import { MAX_NEAR_DUPLICATE_SHARES } from '../../blueprint';
 import { groupItems } from '../../../../src/domain/collections';
-import { formatShare } from '../../collections';
+import { MAX_NEAR_DUPLICATE_SHARES } from '../../blueprint';
 import { selectGroup, type BankQuestions } from '../locatedBank';
 import { locateMessages, type BankRule } from '../rule';
+import { formatShare } from '../shares';
 import {
   computeNearDuplicateShare,
   findNearDuplicatePairs,

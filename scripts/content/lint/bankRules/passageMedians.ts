@@ -3,7 +3,6 @@ import {
   MEDIAN_PASSAGE_TOLERANCE,
   MEDIAN_PASSAGE_WORD_COUNTS,
 } from '../../blueprint';
-import { formatShare } from '../../collections';
 import {
   getGroupLocation,
   selectGroup,
@@ -11,6 +10,7 @@ import {
 } from '../locatedBank';
 import { computeMedianPassageWordCount } from '../measurements';
 import { locateMessages, selectMessages, type BankRule } from '../rule';
+import { formatShare } from '../shares';
 
 export const passageMedians: BankRule<BankQuestions> = {
   name: 'passage-medians',

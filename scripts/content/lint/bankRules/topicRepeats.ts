@@ -1,5 +1,5 @@
-import { MAX_TOPIC_USE_COUNTS } from '../../blueprint';
 import { groupItems } from '../../../../src/domain/collections';
+import { MAX_TOPIC_USE_COUNTS } from '../../blueprint';
 import type { BankQuestions } from '../locatedBank';
 import { locateMessages, type BankRule } from '../rule';
 import { normalizePhrase } from '../text';

@@ -1,4 +1,3 @@
-import { formatShare } from '../../collections';
 import type { LocatedQuestion } from '../../loadContent';
 import {
   computeStrategyRate,
@@ -6,6 +5,7 @@ import {
   STRATEGIES,
 } from '../guessingStrategies';
 import { selectMessages, type Rule } from '../rule';
+import { formatShare } from '../shares';
 
 /** The rate over fewer questions is dominated by chance. */
 const MIN_QUESTION_COUNT = 10;
