@@ -1,15 +1,15 @@
 import type { LayoutFinding } from './galleryApi';
 
-type Problem = Omit<LayoutFinding, 'id'>;
+type Violation = Omit<LayoutFinding, 'id'>;
 
-const TOLERANCE = 1;
+const TOLERANCE_PX = 1;
 /** A drawing that is wider than its container is scaled down. Below this factor it is hard to read. */
 const MIN_DRAWING_SCALE = 0.85;
 /** The extent of a label above and below its baseline, in em. */
 const LABEL_ASCENT = 0.68;
 const LABEL_DESCENT = 0.08;
 
-function findOverflow(part: HTMLElement): Problem[] {
+function findOverflowViolations(part: HTMLElement): Violation[] {
   const { left, right } = part.getBoundingClientRect();
   const excess = Math.max(
     ...[...part.querySelectorAll('div, svg')].map(element => {
@@ -19,7 +19,7 @@ function findOverflow(part: HTMLElement): Problem[] {
     0,
   );
   const message = `content is ${Math.ceil(excess)} px too wide`;
-  return excess > TOLERANCE ? [{ rule: 'overflow', message }] : [];
+  return excess > TOLERANCE_PX ? [{ rule: 'overflow', message }] : [];
 }
 
 /** Returns the corners of the label's rectangle, which may be rotated, in viewport coordinates. */
@@ -49,7 +49,7 @@ function hasSeparatingEdge(polygon: DOMPoint[], points: DOMPoint[]): boolean {
   });
 }
 
-function findShrinkage(svg: SVGSVGElement): Problem[] {
+function findScaleViolations(svg: SVGSVGElement): Violation[] {
   const { width, height } = svg.getBoundingClientRect();
   const viewBox = svg.viewBox.baseVal;
   // A figure's view box is in px. Math has font units and keeps its full-size height.
@@ -60,21 +60,24 @@ function findShrinkage(svg: SVGSVGElement): Problem[] {
   return scale < MIN_DRAWING_SCALE ? [{ rule: 'overflow', message }] : [];
 }
 
-function findLabelProblems(svg: SVGSVGElement): Problem[] {
+function findLabelViolations(svg: SVGSVGElement): Violation[] {
   const bounds = svg.getBoundingClientRect();
   const labels = [...svg.querySelectorAll('text')].map(label => ({
     text: label.textContent,
     corners: getLabelCorners(label),
   }));
-  const problems: Problem[] = [];
+  const violations: Violation[] = [];
   labels.forEach(({ text, corners }, index) => {
     const isClipped = corners.some(
       ({ x, y }) =>
-        Math.max(bounds.left - x, x - bounds.right) > TOLERANCE ||
-        Math.max(bounds.top - y, y - bounds.bottom) > TOLERANCE,
+        Math.max(bounds.left - x, x - bounds.right) > TOLERANCE_PX ||
+        Math.max(bounds.top - y, y - bounds.bottom) > TOLERANCE_PX,
     );
     if (isClipped) {
-      problems.push({ rule: 'label-clipped', message: `"${text}" is clipped` });
+      violations.push({
+        rule: 'label-clipped',
+        message: `"${text}" is clipped`,
+      });
     }
     for (const other of labels.slice(index + 1)) {
       if (
@@ -82,22 +85,22 @@ function findLabelProblems(svg: SVGSVGElement): Problem[] {
         !hasSeparatingEdge(other.corners, corners)
       ) {
         const message = `"${text}" overlaps "${other.text}"`;
-        problems.push({ rule: 'label-overlap', message });
+        violations.push({ rule: 'label-overlap', message });
       }
     }
   });
-  return problems;
+  return violations;
 }
 
 /** Measures the parts of the question card in `section`, whose id is the question's. */
-export function findLayoutProblems(section: HTMLElement): LayoutFinding[] {
+export function findLayoutViolations(section: HTMLElement): LayoutFinding[] {
   return [...section.querySelectorAll<HTMLElement>('[data-testid]')].flatMap(
     part =>
       [
-        ...findOverflow(part),
+        ...findOverflowViolations(part),
         ...[...part.querySelectorAll('svg')].flatMap(svg => [
-          ...findShrinkage(svg),
-          ...findLabelProblems(svg),
+          ...findScaleViolations(svg),
+          ...findLabelViolations(svg),
         ]),
       ].map(({ rule, message }) => ({
         id: section.id,

@@ -3,7 +3,7 @@ import { createRoot, type Root } from 'react-dom/client';
 import { BankContext } from '../../src/hooks/useBank';
 import { AppearanceContext } from '../../src/theme/appearance';
 import type { GalleryRequest, LayoutFinding, SheetRegion } from './galleryApi';
-import { findLayoutProblems } from './layoutChecks';
+import { findLayoutViolations } from './layoutChecks';
 import { QuestionCard } from './QuestionCard';
 
 const MAX_SHEET_SIZE = 1600;
@@ -77,7 +77,7 @@ async function renderQuestions(request: GalleryRequest) {
   });
   await waitForStableLayout();
   const sections = [...gallery.querySelectorAll('section')];
-  return [...renderErrors, ...sections.flatMap(findLayoutProblems)];
+  return [...renderErrors, ...sections.flatMap(findLayoutViolations)];
 }
 
 function arrangeSheets(width: number): SheetRegion[] {

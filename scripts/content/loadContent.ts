@@ -187,7 +187,7 @@ export function loadFlashcards(): Flashcard[] {
   });
 }
 
-/** Alternates subskills by ordering on the number in each id, so that any stretch of the list is varied. */
+/** Alternates subskills by ordering on the number in each id, so that any slice of the list mixes them. */
 function compareQuestions(first: Question, second: Question): number {
   return (
     first.id.slice(-3).localeCompare(second.id.slice(-3)) ||

@@ -47,7 +47,7 @@ function findSolvedSide(relation: MathNode): MathNode | undefined {
 }
 
 /** Parses mathjs `source`, in which `=` is accepted for `==`. */
-export function parseValue(source: string): ChoiceValue {
+function parseValue(source: string): ChoiceValue {
   const normalized = source
     .replace(/(?<![=<>!])=(?!=)/g, '==')
     .replace(/^([a-zA-Z])\([a-zA-Z]\)\s*==/, '$1 ==');
@@ -81,7 +81,7 @@ function convertBlockToTex(block: MarkupBlock): string {
 }
 
 /** Returns the TeX of `markup` as one comma-separated list, or undefined if it has prose. */
-export function extractPureMath(markup: string): string | undefined {
+function extractPureMath(markup: string): string | undefined {
   const blocks = parseMarkup(markup);
   return blocks.some(containsProse)
     ? undefined

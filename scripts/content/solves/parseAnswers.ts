@@ -37,7 +37,7 @@ function findAnswerError(
   return findEntryError(answer);
 }
 
-/** Returns the solve on `line`, or the reason that the line is refused. */
+/** Returns the solve on `line`, or the reason that the line is invalid. */
 function parseLine(
   line: string,
   questionsByToken: Map<string, LocatedQuestion>,

@@ -17,7 +17,7 @@ import {
   type Tick,
 } from './ticks';
 
-export const CAPTION_LINE_HEIGHT = FONT_SIZES.caption * LINE_HEIGHT_RATIO;
+const CAPTION_LINE_HEIGHT = FONT_SIZES.caption * LINE_HEIGHT_RATIO;
 export const EDGE_MARGIN = 4;
 const TICK_LABEL_OFFSET = TICK_LENGTH + 3;
 

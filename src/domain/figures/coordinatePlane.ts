@@ -85,7 +85,7 @@ function drawArrow(builder: DrawingBuilder, tip: Point, direction: number) {
 
 /**
  * Labels ticks on the side of the axis at `direction`. A label that a graph crosses shifts or
- * changes side. It is omitted if it crowds another label or could hide an intersection.
+ * changes side. It is omitted if it overlaps another label or could hide an intersection.
  */
 function drawTickLabels(
   builder: DrawingBuilder,
@@ -116,10 +116,10 @@ function drawTickLabels(
             expandBox(createBox(center, ...size), 1),
           ) < 2,
       );
-    const isCrowded = builder.labels.some(other =>
+    const overlapsLabel = builder.labels.some(other =>
       areOverlapping(box, other.box),
     );
-    if (candidates.length > 0 && !isCrowded) {
+    if (candidates.length > 0 && !overlapsLabel) {
       placeLabel(builder, label, TICK_STYLE, candidates);
     }
   }

@@ -70,12 +70,12 @@ function describeScatterplot(figure: FigureOfKind<'scatter'>): string[] {
       .flat()
       .filter(point => point[1] >= y.min && point[1] <= y.max);
     const middleIndex = Math.floor((samples.length - 1) / 2);
-    const landmarks = samples
+    const roundedSamples = samples
       .filter((_, index) =>
         [0, middleIndex, samples.length - 1].includes(index),
       )
       .map(point => [roundToAxis(point[0], x), roundToAxis(point[1], y)]);
-    return `A graph passes near ${landmarks.map(describePoint).join(', ')}`;
+    return `A graph passes near ${roundedSamples.map(describePoint).join(', ')}`;
   });
   return [
     describeHeading('Scatterplot', title),

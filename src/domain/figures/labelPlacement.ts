@@ -16,7 +16,7 @@ import { getLabelSize, type DrawingBuilder, type LabelStyle } from './drawing';
 
 export interface LabelCandidate {
   center: Point;
-  /** The cost of this position when nothing is in the way. 10 is a clearly worse position. */
+  /** The cost of this position without collisions. 10 is a clearly worse position. */
   cost: number;
 }
 

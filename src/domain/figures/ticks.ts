@@ -7,7 +7,7 @@ export type Scale = (value: number) => number;
 export interface Tick {
   value: number;
   position: number;
-  /** Undefined where the label was dropped to make room for its neighbors. */
+  /** Undefined where the label is omitted to prevent a collision. */
   label?: string;
 }
 
@@ -54,7 +54,7 @@ export function createTicks(
       : FONT_SIZES.tick;
   const step = (values[1] ?? 0) - (values[0] ?? 0);
 
-  function labelEvery(stride: number): Tick[] {
+  function createTicksWithStride(stride: number): Tick[] {
     const roundIndex = values.findIndex(value =>
       isMultiple(value, step * stride),
     );
@@ -83,8 +83,9 @@ export function createTicks(
     });
   }
 
-  return labelEvery(
-    LABEL_STRIDES.find(stride => !hasCollision(labelEvery(stride))) ??
-      values.length,
+  return createTicksWithStride(
+    LABEL_STRIDES.find(
+      stride => !hasCollision(createTicksWithStride(stride)),
+    ) ?? values.length,
   );
 }
