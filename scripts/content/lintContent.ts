@@ -1,3 +1,4 @@
+import { readMathCache } from './bankBuild/mathCache';
 import { formatFinding } from './lint/finding';
 import { lintBank } from './lint/lintBank';
 import { lintFiles } from './lint/lintFiles';
@@ -6,9 +7,10 @@ import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const paths = process.argv.slice(2);
+  const cachedTex = new Set(Object.keys(readMathCache().layouts));
   const { questionFiles, findings } = await (paths.length > 0
-    ? lintFiles(paths)
-    : lintBank());
+    ? lintFiles(paths, cachedTex)
+    : lintBank(cachedTex));
   const lines = [
     ...findings.map(formatFinding).sort(),
     ...(paths.length > 0 ? questionFiles.map(summarizeFile) : []),

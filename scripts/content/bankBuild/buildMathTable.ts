@@ -7,23 +7,12 @@ import {
   type MathLayout,
   type MathTable,
 } from '../../../src/domain/bank/mathLayout';
-import { hashFiles, listFiles, readCache, writeCache } from './fileCache';
+import { readMathCache, writeMathCache } from './mathCache';
 import type { TypesetResult } from './typesetBatch';
 
-const CACHE_NAME = 'math';
 /** Below this size, loading MathJax in a worker costs more than the worker saves. */
 const MIN_WORKER_BATCH_SIZE = 400;
 const MAX_WORKER_COUNT = 4;
-
-function hashTypesetter(): string {
-  return hashFiles([
-    ...listFiles('scripts/content/typeset', '.ts'),
-    ...listFiles('src/assets/fonts', '.ttf'),
-    'src/domain/bank/mathLayout.ts',
-    'node_modules/@mathjax/src/package.json',
-    'node_modules/speech-rule-engine/package.json',
-  ]);
-}
 
 /** Uses a process, because a worker thread does not inherit the TypeScript loader. */
 function typesetInWorker(texList: string[]): Promise<TypesetResult> {
@@ -69,10 +58,8 @@ function decodeTable(math: MathTable): [string, MathLayout][] {
 export async function buildMathTable(
   itemIdsByTex: ReadonlyMap<string, string>,
 ): Promise<MathTable> {
-  const fingerprint = hashTypesetter();
   const texList = [...itemIdsByTex.keys()];
-  let math =
-    readCache<MathTable>(CACHE_NAME, fingerprint) ?? createMathTable([]);
+  let math = readMathCache();
   const uncachedTexList = texList.filter(
     tex => !Object.hasOwn(math.layouts, tex),
   );
@@ -81,7 +68,7 @@ export async function buildMathTable(
     math = createMathTable(
       [math, ...results.map(result => result.math)].flatMap(decodeTable),
     );
-    writeCache(CACHE_NAME, fingerprint, math);
+    writeMathCache(math);
     const errors = results.flatMap(result => result.errors);
     if (errors.length > 0) {
       throw new Error(

@@ -58,12 +58,14 @@ function lintForms({ questions, forms }: LocatedBank): Finding[] {
 }
 
 /** Lints every content file, then the rules that span files. */
-export async function lintBank(): Promise<FileLintResult> {
+export async function lintBank(
+  cachedTex?: ReadonlySet<string>,
+): Promise<FileLintResult> {
   const questionPaths = listQuestionFiles();
-  const fileResult = await lintFiles([
-    ...questionPaths,
-    ...listFlashcardFiles(),
-  ]);
+  const fileResult = await lintFiles(
+    [...questionPaths, ...listFlashcardFiles()],
+    cachedTex,
+  );
   const formResults = listFormFiles().map(path => ({
     path,
     ...parseYamlFile(path, formFileSchema),

@@ -96,11 +96,12 @@ function lintQuestion(question: LocatedQuestion): Finding[] {
 
 async function lintMarkup(
   items: { location: FindingLocation; fields: Field<string>[] }[],
+  cachedTex?: ReadonlySet<string>,
 ): Promise<Finding[]> {
   const markups = items.flatMap(item =>
     item.fields.map(([, markup]) => markup),
   );
-  const rules = [...MARKUP_RULES, await createValidTexRule(markups)];
+  const rules = [...MARKUP_RULES, await createValidTexRule(markups, cachedTex)];
   return items.flatMap(({ location, fields }) =>
     fields.flatMap(([name, markup]) =>
       applyRules(rules, markup, location, name),
@@ -115,6 +116,7 @@ function isFlashcardPath(path: string): boolean {
 /** Lints the question and flashcard files at `paths`, and reads no other content. */
 export async function lintFiles(
   paths: readonly string[],
+  cachedTex?: ReadonlySet<string>,
 ): Promise<FileLintResult> {
   const questionResults = paths
     .filter(path => !isFlashcardPath(path))
@@ -134,16 +136,19 @@ export async function lintFiles(
       result => result.findings,
     ),
     ...questions.flatMap(lintQuestion),
-    ...(await lintMarkup([
-      ...questions.map(question => ({
-        location: question,
-        fields: listMarkupFields(question),
-      })),
-      ...flashcards.map(card => ({
-        location: card,
-        fields: Object.entries({ front: card.front, back: card.back }),
-      })),
-    ])),
+    ...(await lintMarkup(
+      [
+        ...questions.map(question => ({
+          location: question,
+          fields: listMarkupFields(question),
+        })),
+        ...flashcards.map(card => ({
+          location: card,
+          fields: Object.entries({ front: card.front, back: card.back }),
+        })),
+      ],
+      cachedTex,
+    )),
     ...[...groupItems(questions, question => question.path)].flatMap(
       ([path, group]) => lintQuestionGroup(group, { path, id: NO_ID }),
     ),

@@ -80,3 +80,14 @@ test.each([
   const rule = await createValidTexRule([markup]);
   expect(rule.findViolations(markup)).toEqual(expected);
 });
+
+test('valid-tex skips only the typesetting of cached expressions', async () => {
+  const markup = '\\(\\unknown\\) and \\(25%\\)';
+  const rule = await createValidTexRule(
+    [markup],
+    new Set(['\\unknown', '25%']),
+  );
+  expect(rule.findViolations(markup)).toEqual([
+    '"25%" has an unescaped % or $',
+  ]);
+});
