@@ -1,3 +1,4 @@
+import { DAY_MS } from '../src/domain/calendar';
 import {
   estimateRenewalTime,
   type PlanId,
@@ -25,7 +26,6 @@ const PLANS: Plan[] = [
   { id: 'yearly', displayPrice: '$49.99', price: 49.99 },
   { id: 'lifetime', displayPrice: '$89.99', price: 89.99 },
 ];
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface FakeBillingOptions {
   clock: Pick<Clock, 'getTimeMs'>;

@@ -5,6 +5,9 @@ const baseConfig = require('../metro.config');
 module.exports = mergeConfig(baseConfig, {
   server: {
     rewriteRequestUrl: url =>
-      url.replace(/\/index\.(bundle|map)\b/, '/dev/phoneEntry.$1'),
+      url.replace(
+        /^((?:https?:\/\/[^/]+)?)\/index\.(bundle|map)\b/,
+        '$1/dev/phoneEntry.$2',
+      ),
   },
 });

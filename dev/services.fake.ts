@@ -47,5 +47,7 @@ export function createFakeServices<Storage extends KeyValueStorage>({
     screenReader,
     wakeLock,
     loadBank,
+    // A stand-in has no system interface to theme.
+    setSystemTheme: () => {},
   } satisfies Services;
 }

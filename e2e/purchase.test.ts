@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { DAY_MS, testApp } from './support/appTest';
+import { DAY_MS } from '../src/domain/calendar';
+import { testApp } from './support/appTest';
 import { completeUntimedDrill } from './support/playerActions';
 
 async function finishOnboarding(app) {

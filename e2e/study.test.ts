@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { DAY_MS } from '../src/domain/calendar';
 import { splitSearchWords } from '../src/domain/search/searchIndex';
-import { DAY_MS, testApp } from './support/appTest';
+import { testApp } from './support/appTest';
 import {
   completeTimedModule,
   completeUntimedDrill,
@@ -253,6 +254,8 @@ testApp(
     await app.waitForText('1 question');
     await findBrowseRows(app).first().click();
     await app.waitForText('You’re working on this one');
+    await app.tap('Go to Home to resume');
+    await app.findRole('button', /^Resume: Full test/).waitFor();
   },
 );
 

@@ -11,7 +11,11 @@ import { FeedbackProvider } from './components/FeedbackProvider';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { useFeedback } from './hooks/useFeedback';
 import { useReminderSchedule } from './hooks/useReminderSchedule';
-import { StudyStoreContext, useStudyState } from './hooks/useStudyStore';
+import {
+  StudyStoreContext,
+  useServices,
+  useStudyState,
+} from './hooks/useStudyStore';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LaunchScreen } from './screens/system/LaunchScreen';
 import { RenderErrorBoundary } from './screens/system/RenderErrorBoundary';
@@ -33,6 +37,8 @@ function AppearanceProvider({
     theme: state.settings.theme,
     readingScale: state.settings.readingScale,
   }));
+  const { setSystemTheme } = useServices();
+  useEffect(() => setSystemTheme(theme), [setSystemTheme, theme]);
   const colorScheme = theme === 'system' ? systemScheme : theme;
   const appearance = useMemo(
     () => ({ colorScheme, fontScale, readingScale }),
@@ -60,8 +66,14 @@ function ReminderScheduler() {
 }
 
 function LoadedApp() {
-  const isLocked = useStudyState(state => state.bank === null);
+  const { isLocked, isAwaitingRenewal } = useStudyState(state => ({
+    isLocked: state.bank === null,
+    isAwaitingRenewal: state.isAwaitingRenewal,
+  }));
   useAppLifecycle();
+  if (isLocked && isAwaitingRenewal) {
+    return <LaunchScreen status="loading" />;
+  }
   return (
     // The key closes any open dialog when the app locks.
     <FeedbackProvider key={String(isLocked)}>

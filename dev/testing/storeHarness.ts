@@ -14,8 +14,6 @@ import {
   type StorageMode,
 } from '../storage.fake';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 export interface TestPhoneOptions {
   startTime?: string;
   timeZone?: string;

@@ -3,8 +3,6 @@ import { after, before, test } from 'node:test';
 import { openApp, type AppDriver, type AppOptions } from './appDriver';
 import { startPreviewHost, type PreviewHost } from './previewServer';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 let host: PreviewHost;
 before(async () => {
   host = await startPreviewHost();

@@ -1,4 +1,28 @@
+import type { AppDriver } from '../support/appDriver';
+import { leavePlayer, startFullTest } from '../support/playerActions';
 import { scrollPage, type Tour } from './tour';
+
+const INJECTED_ERROR_MESSAGE = 'Injected render error';
+
+/** Makes the player throw as it opens, and discards the console error that React logs for it. */
+async function captureRenderError(
+  app: AppDriver,
+  capture: (stateName: string) => Promise<void>,
+): Promise<void> {
+  await app.page.evaluate(message => {
+    window.previewControls.services.wakeLock.setEnabled = () => {
+      throw new Error(message);
+    };
+  }, INJECTED_ERROR_MESSAGE);
+  await leavePlayer(app);
+  await startFullTest(app);
+  await app.waitForText('Something went wrong');
+  const unexpectedViolations = app.violations
+    .splice(0)
+    .filter(text => !text.includes(INJECTED_ERROR_MESSAGE));
+  app.violations.push(...unexpectedViolations);
+  await capture('render-error');
+}
 
 export const PURCHASE_TOURS: Tour[] = [
   {
@@ -95,6 +119,7 @@ export const PURCHASE_TOURS: Tour[] = [
       await app.runControl('setStorageMode', 'full');
       await app.tap(/^Warm up/);
       await capture('storage-full');
+      await captureRenderError(app, capture);
       await app.runControl('setStorageMode', 'unreadable');
       await app.relaunch();
       await capture('storage-unreadable');

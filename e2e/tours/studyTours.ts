@@ -1,4 +1,5 @@
 import type { SampleName } from '../../dev/sampleHistories';
+import { DAY_MS } from '../../src/domain/calendar';
 import {
   answerQuestion,
   readModuleQuestions,
@@ -73,7 +74,7 @@ export const STUDY_TOURS: Tour[] = [
       await app.tap('Flip');
       await capture('back');
       await app.tap('Don’t know');
-      await app.relaunch(24 * 60 * 60 * 1000);
+      await app.relaunch(DAY_MS);
       await app.tap(/^Flashcards/);
       await app.tap('Flip');
       await app.tap('Know');

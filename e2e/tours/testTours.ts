@@ -91,6 +91,8 @@ export const TEST_TOURS: Tour[] = [
       );
       await typeOnKeypad(app, '-7/2');
       await capture('numeric-entry');
+      await typeOnKeypad(app, '345');
+      await capture('numeric-entry-refused');
       await goToQuestion(
         app,
         questions.findIndex(question => question.figure) + 1,
@@ -106,6 +108,16 @@ export const TEST_TOURS: Tour[] = [
       await capture('calculator');
       await app.tap('Expand calculator');
       await capture('calculator-expanded');
+      await app.findRole('textbox', 'Expression 2').fill('y ≥ kx + 2');
+      await app.page.keyboard.press('Enter');
+      await app.findRole('textbox', 'Expression 3').fill('x^^2');
+      await app.tap('Hide keypad');
+      await capture('calculator-slider-and-error');
+      await app.tap('Table for expression 1');
+      await capture('calculator-table');
+      await app.tap('Back to expressions');
+      await app.tap('Marked points');
+      await capture('calculator-points');
     },
   },
   {

@@ -19,7 +19,7 @@ export function InfoNote({
   return (
     <View
       role={isError ? 'alert' : undefined}
-      aria-live={isError ? 'assertive' : undefined}
+
       style={[styles.note, isError && styles.error]}
     >
       <Icon icon={isError ? TriangleAlert : Info} size={18} color={color} />

@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
+import { useChangeAnnouncement } from '../hooks/useChangeAnnouncement';
 import { layout } from '../theme/layout';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -29,6 +30,7 @@ export function NumberPicker({
   onChange,
 }: NumberPickerProps) {
   const { min, max, step } = range;
+  useChangeAnnouncement(formatValue(value));
   return (
     <View style={styles.picker}>
       <View style={layout.row}>
@@ -39,7 +41,7 @@ export function NumberPicker({
           isDisabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <View accessible aria-live="polite" style={styles.value}>
+        <View accessible style={styles.value}>
           <AppText
             variant={unit === undefined ? 'title' : 'score'}
             maxScale={1}

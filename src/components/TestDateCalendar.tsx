@@ -3,6 +3,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 import { addDays, type LocalDate } from '../domain/calendar';
+import { formatLocalDate } from '../domain/format';
+import { useChangeAnnouncement } from '../hooks/useChangeAnnouncement';
 import { useStudyState } from '../hooks/useStudyStore';
 import { createThemedStyles, useAppearance } from '../theme/appearance';
 import {
@@ -34,6 +36,9 @@ export function TestDateCalendar({
   const styles = useStyles();
   const { colorScheme } = useAppearance();
   const today = useStudyState(state => state.today);
+  useChangeAnnouncement(
+    testDate && `${formatLocalDate(testDate, 'long')} selected`,
+  );
   const tomorrow = addDays(today, 1);
   const futureDate =
     testDate !== null && testDate > today ? testDate : undefined;

@@ -9,7 +9,7 @@ export interface LocalInstant {
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 

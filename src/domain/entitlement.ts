@@ -1,11 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import { z } from 'zod';
+import { DAY_MS } from './calendar';
 
 export const PLAN_IDS = ['monthly', 'yearly', 'lifetime'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 export type StoreName = 'appStore' | 'playStore';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const OFFLINE_GRACE_MS = 3 * DAY_MS;
 const OMISSION_PERIOD_MS = 30 * DAY_MS;
 const MIN_OMISSION_COUNT = 3;

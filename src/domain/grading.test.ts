@@ -32,6 +32,8 @@ test.each([
   ['-.333', '-1/3'],
   ['3', '-3'],
   ['00033', '100/3'],
+  ['000.7', '2/3'],
+  ['00.67', '2/3'],
   ['3.499', '7/2'],
 ])('"%s" is incorrect for %s', (entry, answer) => {
   expect(gradeNumericEntry(entry, [answer])).toEqual({ status: 'incorrect' });

@@ -13,6 +13,8 @@ const MAX_UNSIGNED_LENGTH = 5;
 const COMPARED_DECIMAL_PLACES = 4;
 const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
 
+const ZERO_PADDED_PATTERN = /^-?0\d/;
+
 function normalizeEntry(entry: string): string {
   return entry.trim().replace(/−/g, '-');
 }
@@ -97,6 +99,7 @@ function matchesAnswer(entry: string, exactAnswer: Rational): boolean {
   const entryPlaces = countDecimalPlaces(entry);
   const isFieldFillingDecimal =
     !entry.includes('/') &&
+    !ZERO_PADDED_PATTERN.test(entry) &&
     entryPlaces > 0 &&
     countUnsignedLength(entry) === MAX_UNSIGNED_LENGTH;
   return (

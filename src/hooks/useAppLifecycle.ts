@@ -29,6 +29,7 @@ export function useAppLifecycle(): void {
           }
           actions.saveNow();
         } else if (isInBackground) {
+          actions.applyCachedAccess();
           actions.synchronizeClock({ wasAppClosed: true });
           actions.refreshEntitlement();
         }

@@ -14,7 +14,9 @@ export function useSessionLauncher(mode: 'push' | 'replace' = 'push') {
   const { showDialog } = useFeedback();
 
   function openSession(sessionId: string) {
-    navigation[mode]('Session', { sessionId });
+    if (navigation.isFocused()) {
+      navigation[mode]('Session', { sessionId });
+    }
   }
 
   /** Offers to resume `session`, or to end it and then call `onEnded`. */

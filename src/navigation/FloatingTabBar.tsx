@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import Target from 'lucide-react-native/icons/target';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -22,6 +22,9 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Browse: Search,
   Progress: ChartLine,
 };
+
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
@@ -49,7 +52,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isActive}
               onPress={selectTab}

@@ -68,12 +68,7 @@ function AccessNavigator({ access }: { access: Access }) {
         )}
         {access === 'unlocked' && (
           <>
-            {/* Freezing keeps the tabs from re-rendering behind the player on every answer. */}
-            <Stack.Screen
-              name="Tabs"
-              component={StudyTabs}
-              options={{ freezeOnBlur: true }}
-            />
+            <Stack.Screen name="Tabs" component={StudyTabs} />
             <Stack.Screen name="TestIntro" component={TestIntroScreen} />
             <Stack.Screen name="ModuleSetup" component={ModuleSetupScreen} />
             <Stack.Screen

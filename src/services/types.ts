@@ -1,5 +1,6 @@
 import type { HostInstance } from 'react-native';
 import type { Reminder } from '../domain/reminders';
+import type { Settings } from '../domain/settings';
 import type { Bank } from './bankLoader';
 import type { Billing } from './billing';
 
@@ -43,4 +44,6 @@ export interface Services {
   storage: KeyValueStorage;
   wakeLock: WakeLock;
   loadBank(): Promise<Bank>;
+  /** Applies `theme` to what the system draws, such as the status bar and the keyboard. */
+  setSystemTheme(theme: Settings['theme']): void;
 }

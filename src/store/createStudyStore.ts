@@ -30,7 +30,7 @@ export function createStudyStore(services: Services) {
     }
     store.setState(result.data);
     core.commitRepairs(reader, result.unsavedRecords);
-    await purchaseActions.applyAccess();
+    await purchaseActions.applyCachedAccess();
     store.setState({ loadStatus: 'ready' });
   }
 

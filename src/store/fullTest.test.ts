@@ -148,6 +148,16 @@ describe('time', () => {
     expect(app.requireSession(sessionId).modules).toHaveLength(3);
   });
 
+  test('a last module that expires while the app is closed is scored only when the student continues', async () => {
+    const sessionId = startAtBreak();
+    app.finishStage(sessionId);
+    app.finishStage(sessionId);
+    await reopenAfterMinutes(40);
+    expect(app.getState().summaries.testScores).toEqual([]);
+    app.finishStage(sessionId);
+    expect(app.getState().summaries.testScores).toHaveLength(1);
+  });
+
   test('extended time is fixed when the session starts', () => {
     app.actions.updateSettings({ timeMultiplier: 1.5 });
     const sessionId = app.startSession({ type: 'fullTest' });

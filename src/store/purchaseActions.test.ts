@@ -1,5 +1,5 @@
-import { createTestPhone, DAY_MS } from '../../dev/testing/storeHarness';
-import { MINUTE_MS } from '../domain/calendar';
+import { createTestPhone } from '../../dev/testing/storeHarness';
+import { DAY_MS, MINUTE_MS } from '../domain/calendar';
 import { getRemainingMs } from '../domain/session/timer';
 import { createStudyStore } from './createStudyStore';
 

@@ -66,6 +66,16 @@ export function createPurchaseActions(
     }
   }
 
+  /** For launch and foreground. Call refreshEntitlement afterward, which ends the wait for a renewal. */
+  async function applyCachedAccess(): Promise<void> {
+    const { entitlement, bank, loadStatus } = store.getState();
+    const isPaywallVisible = bank === null && loadStatus === 'ready';
+    if (entitlement?.active && !hasAccess() && !isPaywallVisible) {
+      store.setState({ isAwaitingRenewal: true });
+    }
+    await applyAccess();
+  }
+
   async function acceptStoreAnswer(
     answer: StoreEntitlement | null,
   ): Promise<void> {
@@ -99,6 +109,7 @@ export function createPurchaseActions(
     } else {
       await acceptStoreAnswer(answer);
     }
+    store.setState({ isAwaitingRenewal: false });
   }
 
   async function purchasePlan(
@@ -124,13 +135,10 @@ export function createPurchaseActions(
   }
 
   return {
-    hasAccess,
-    applyAccess,
+    applyCachedAccess,
     refreshEntitlement,
     purchasePlan,
     restorePurchases,
     loadPlans: () => rejectAfterTimeout(billing.getPlans()),
   };
 }
-
-export type PurchaseActions = ReturnType<typeof createPurchaseActions>;

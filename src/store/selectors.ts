@@ -1,7 +1,4 @@
-import {
-  getCurrentModule,
-  getResponse,
-} from '../domain/session/sessionQueries';
+import { getResponse } from '../domain/session/sessionQueries';
 import type { Session } from '../domain/session/sessionSchema';
 import type { QuestionProgress } from '../domain/study/questionFilter';
 import type { StudyState } from './storeCore';
@@ -28,16 +25,19 @@ export function selectSession(
   );
 }
 
+/** A full test withholds even its submitted modules. */
+function listWithheldQuestionIds(session: Session): string[] {
+  return session.modules.flatMap(module =>
+    module.questionIds.filter(
+      id =>
+        session.type === 'fullTest' || getResponse(module, id).grade === null,
+    ),
+  );
+}
+
 /** The questions of active sessions whose answers the student must not see yet. */
 export function selectRunningQuestionIds(
   state: StudyState,
 ): ReadonlySet<string> {
-  const modules = state.activeSessions
-    .map(getCurrentModule)
-    .filter(module => !module.submitted);
-  return new Set(
-    modules.flatMap(module =>
-      module.questionIds.filter(id => getResponse(module, id).grade === null),
-    ),
-  );
+  return new Set(state.activeSessions.flatMap(listWithheldQuestionIds));
 }

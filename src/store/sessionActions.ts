@@ -9,7 +9,10 @@ import {
   transitionSession,
   type SessionEvent,
 } from '../domain/session/sessionMachine';
-import { findConflictingSession } from '../domain/session/sessionQueries';
+import {
+  findConflictingSession,
+  getCurrentModule,
+} from '../domain/session/sessionQueries';
 import type { Session } from '../domain/session/sessionSchema';
 import { createDrillPlan, type DrillRequest } from '../domain/study/drillPlans';
 import {
@@ -48,6 +51,10 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
       forms: bank.forms,
       formStartTimes: state.summaries.formStartTimes,
       isSeen: questionId => isQuestionSeen(progress, questionId),
+      isRunning: questionId =>
+        state.activeSessions.some(session =>
+          getCurrentModule(session).questionIds.includes(questionId),
+        ),
     };
   }
 
@@ -98,13 +105,11 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
   function startSession(plan: SessionPlan): StartResult {
     const { settings, summaries, activeSessions } = store.getState();
     if ('questions' in plan && plan.questions.length === 0) {
-      const practice = activeSessions.find(
-        session => session.type !== 'fullTest',
-      );
-      // The running practice session may hold the questions that the plan lacks.
-      return practice
-        ? { status: 'conflict', session: practice }
-        : { status: 'empty' };
+      // An active session may hold the questions that the plan lacks.
+      const session =
+        activeSessions.find(({ type }) => type !== 'fullTest') ??
+        activeSessions[0];
+      return session ? { status: 'conflict', session } : { status: 'empty' };
     }
     const session = createSession(
       plan,

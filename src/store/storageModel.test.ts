@@ -1,7 +1,7 @@
 import { chooseAnswer } from '../../dev/simulatedStudent';
-import { createTestPhone, DAY_MS } from '../../dev/testing/storeHarness';
+import { createTestPhone } from '../../dev/testing/storeHarness';
 import { DOMAINS } from '../domain/bank/taxonomy';
-import { MINUTE_MS } from '../domain/calendar';
+import { DAY_MS, MINUTE_MS } from '../domain/calendar';
 import { sumValues } from '../domain/collections';
 import { createSeededRandom, sampleItems } from '../domain/random';
 import { listSessionItems } from '../domain/session/sessionQueries';

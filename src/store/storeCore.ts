@@ -19,6 +19,8 @@ export interface StudyState extends StoredData {
   loadStatus: 'loading' | 'ready' | 'failed' | 'newerFormat';
   /** Null while the app is locked, so no screen can reach a question. */
   bank: Bank | null;
+  /** The cached subscription ran out, and the store has not yet said whether it renewed. */
+  isAwaitingRenewal: boolean;
   today: LocalDate;
   /** Kept so that its results open without a read. */
   lastEndedSession: Session | null;
@@ -62,6 +64,7 @@ export function createStoreCore(services: Services): StoreCore {
     ...EMPTY_DATA,
     loadStatus: 'loading',
     bank: null,
+    isAwaitingRenewal: false,
     today: getLocalInstant(services.clock).date,
     lastEndedSession: null,
     expiry: null,

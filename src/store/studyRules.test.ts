@@ -1,11 +1,14 @@
 import { chooseAnswer } from '../../dev/simulatedStudent';
-import { createTestPhone, DAY_MS } from '../../dev/testing/storeHarness';
+import { createTestPhone } from '../../dev/testing/storeHarness';
+import { DAY_MS } from '../domain/calendar';
 import {
   computeCurrentStreak,
   countAnswersOn,
   getDailyActivity,
 } from '../domain/study/activity';
 import { EMPTY_FILTER } from '../domain/study/questionFilter';
+
+import { selectRunningQuestionIds } from './selectors';
 
 const TODAY = '2027-03-01';
 let phone;
@@ -58,6 +61,14 @@ describe('the daily goal', () => {
     expect(app.getState().activity).toEqual({
       '2027-03': { [TODAY]: { questionsAnswered: 1, goal: 20 } },
     });
+  });
+
+  test('clearing an answer the next day leaves the earlier day unchanged', () => {
+    const { enterAnswer } = startSingleQuestion(findQuestion());
+    enterAnswer('A');
+    phone.clock.advanceTime(DAY_MS);
+    enterAnswer('');
+    expect(countAnswersOn(app.getState().activity, TODAY)).toBe(1);
   });
 
   test('an entry left invalid does not count', () => {
@@ -271,6 +282,13 @@ describe('drills', () => {
       difficulty: question.difficulty,
     });
     expect(similar.id).not.toBe(question.id);
+  });
+
+  test('a submitted module stays withheld while its test is running', () => {
+    const sessionId = app.startSession({ type: 'fullTest' });
+    const [questionId] = app.getModule(sessionId).questionIds;
+    app.finishStage(sessionId);
+    expect(selectRunningQuestionIds(app.getState())).toContain(questionId);
   });
 
   test('a drill never draws a question of the running test', () => {

@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import type { CompiledExpression } from '../../domain/calculator/compileRows';
 import { formatResult } from '../../domain/calculator/formatResults';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import {
   createThemedStyles,
   useTextMetrics,
@@ -55,6 +56,8 @@ export function ExpressionRow({
   const isTyping = useIsTyping(source) && isActive;
   const rowNumber = rowIndex + 1;
   const result = expression && formatResult(expression);
+  const message = expression?.kind === 'error' ? expression.message : result;
+  useChangeAnnouncement(isTyping ? null : message);
 
   useEffect(() => {
     if (isActive) {
@@ -122,7 +125,7 @@ export function ExpressionRow({
       {expression?.kind === 'error' && !isTyping && (
         <AppText
           role="alert"
-          aria-live="polite"
+
           variant="caption"
           color="error"
           maxScale={MAX_TEXT_SCALE}
@@ -133,7 +136,6 @@ export function ExpressionRow({
       )}
       {result !== null && (
         <AppText
-          aria-live="polite"
           maxScale={MAX_TEXT_SCALE}
           style={[styles.message, styles.result]}
         >

@@ -8,12 +8,15 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { GraphScene } from '../../domain/calculator/buildScene';
 import type { Viewport } from '../../domain/calculator/calculatorState';
 import type { MarkedPoint } from '../../domain/calculator/findMarkedPoints';
+import { formatPoint } from '../../domain/calculator/formatResults';
 import {
   convertToPixel,
   getLayerTransform,
+  getUnitsPerPixel,
   isInViewport,
   type Projection,
 } from '../../domain/calculator/viewport';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useThemeColors } from '../../theme/appearance';
 import { GraphGrid } from './GraphGrid';
 import { getSeriesColorName } from './seriesColors';
@@ -87,6 +90,9 @@ export function GraphLayer({
   tracePoint,
   liveViewport,
 }: GraphLayerProps) {
+  const traceText =
+    tracePoint && formatPoint(tracePoint, getUnitsPerPixel(projection));
+  useChangeAnnouncement(traceText);
   const animatedStyle = useAnimatedStyle(() => {
     const { translateX, translateY, scale } = getLayerTransform(
       projection,

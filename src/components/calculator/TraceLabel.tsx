@@ -49,7 +49,7 @@ export function TraceLabel({ projection, point }: TraceLabelProps) {
         ]}
       >
         <View style={[styles.spacer, { width: x + LABEL_OFFSET }]} />
-        <View role="status" aria-live="polite" style={styles.label}>
+        <View role="status" style={styles.label}>
           <AppText variant="captionStrong" color="onPrimary" maxScale={1.3}>
             {formatPoint(point, getUnitsPerPixel(projection))}
           </AppText>

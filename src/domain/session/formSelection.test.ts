@@ -7,11 +7,12 @@ const FORMS = ['first', 'second', 'third'].map(id => ({
   questionIds: [`${id}-question`],
 }));
 
-function selectFormId(formStartTimes, seenIds = []) {
+function selectFormId(formStartTimes, seenIds = [], runningIds = []) {
   return selectForm('RW', 'none', {
     forms: FORMS,
     formStartTimes,
     isSeen: id => seenIds.includes(id),
+    isRunning: id => runningIds.includes(id),
   }).id;
 }
 
@@ -23,6 +24,12 @@ test('a form never taken comes first, even with seen questions', () => {
 
 test('among forms never taken, the one with the fewest seen questions wins', () => {
   expect(selectFormId({}, ['first-question'])).toBe('second');
+});
+
+test('a form that shares a question with an active session comes last', () => {
+  expect(
+    selectFormId({ first: 30, second: 10, third: 20 }, [], ['second-question']),
+  ).toBe('third');
 });
 
 test('when all were taken, the least recent wins', () => {

@@ -11,4 +11,6 @@ export interface SessionContext {
   /** The latest start time of each form that was taken. */
   formStartTimes: Readonly<Record<string, number>>;
   isSeen(questionId: string): boolean;
+  /** Whether an active session holds the question. */
+  isRunning(questionId: string): boolean;
 }

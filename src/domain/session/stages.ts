@@ -21,6 +21,10 @@ export function replaceCurrentModule(
   return { ...session, modules: [...session.modules.slice(0, -1), module] };
 }
 
+export function isInLastModule(fullTest: Session): boolean {
+  return fullTest.modules.length === FULL_TEST_MODULE_COUNT;
+}
+
 function scoreSection(session: Session, section: Section): number {
   const [module1CorrectCount = 0, module2CorrectCount = 0] = listSectionModules(
     session,
@@ -64,15 +68,12 @@ export function endSession(
   };
 }
 
-/** Grades the current module. The session completes if no module follows, and otherwise waits. */
+/** Grades the current module. A practice session completes, and a full test waits for its next stage. */
 export function submitModule(
   session: Session,
   context: SessionContext,
 ): Session {
-  if (
-    session.type !== 'fullTest' ||
-    session.modules.length === FULL_TEST_MODULE_COUNT
-  ) {
+  if (session.type !== 'fullTest') {
     return endSession(session, 'completed', context);
   }
   const graded = replaceCurrentModule(
@@ -97,6 +98,9 @@ export function startNextStage(
   }
   if (session.status !== 'betweenModules') {
     return session;
+  }
+  if (isInLastModule(session)) {
+    return endSession(session, 'completed', context);
   }
   const module = getCurrentModule(session);
   if (module.form?.route === 'none') {

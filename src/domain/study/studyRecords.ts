@@ -47,11 +47,12 @@ function updateReviewItems(
   return Object.keys(changes).length === 0 ? items : { ...items, ...changes };
 }
 
-/** A question counts, on the date that it was first answered, for as long as it has a valid answer. */
+/** A question counts on the date that it was first answered. Clearing it that day undoes that; past days never change. */
 function updateActivity(
   activity: ActivityLog,
   previous: Session,
   next: Session,
+  today: LocalDate,
   dailyGoal: number,
 ): ActivityLog {
   const previousModule = getCurrentModule(previous);
@@ -62,10 +63,10 @@ function updateActivity(
     nextResponses,
   )) {
     if (
-      firstAnswered !== null &&
+      firstAnswered?.date === today &&
       isAnswered !== getResponse(previousModule, questionId).isAnswered
     ) {
-      const day = getDailyActivity(updated, firstAnswered.date) ?? {
+      const day = getDailyActivity(updated, today) ?? {
         questionsAnswered: 0,
         goal: dailyGoal,
       };
@@ -73,7 +74,7 @@ function updateActivity(
         0,
         day.questionsAnswered + (isAnswered ? 1 : -1),
       );
-      updated = setDailyActivity(updated, firstAnswered.date, {
+      updated = setDailyActivity(updated, today, {
         ...day,
         questionsAnswered,
       });
@@ -95,7 +96,13 @@ export function applySessionTransition(
       next,
     ),
     reviewItems: updateReviewItems(records.reviewItems, answers, today),
-    activity: updateActivity(records.activity, previous, next, dailyGoal),
+    activity: updateActivity(
+      records.activity,
+      previous,
+      next,
+      today,
+      dailyGoal,
+    ),
     history: appendHistoryEntry(
       records.history,
       records.summaries.endedSessionCount,

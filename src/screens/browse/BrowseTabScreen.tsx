@@ -27,6 +27,7 @@ import {
   type QuestionFilter,
 } from '../../domain/study/questionFilter';
 import { useBank } from '../../hooks/useBank';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useQuestionProgress } from '../../hooks/useStudyStore';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
@@ -117,6 +118,7 @@ export function BrowseTabScreen() {
     setFilter(EMPTY_FILTER);
   };
   const resultCount = formatCount(results.length, 'question');
+  useChangeAnnouncement(resultCount);
   const emptyHelp =
     deferredQuery.trim().length > MAX_QUERY_LENGTH
       ? `A search can have up to ${MAX_QUERY_LENGTH} characters.`
@@ -132,7 +134,6 @@ export function BrowseTabScreen() {
           onOpenSheet={() => setIsSheetOpen(true)}
         />
         <AppText
-          aria-live="polite"
           variant="captionStrong"
           color="textMuted"
           numberOfLines={1}

@@ -97,7 +97,11 @@ export function StatTiles({ dueCount }: { dueCount: number }) {
             <GoalRing fraction={answeredCount / dailyGoal} />
           )
         }
-        value={`${answeredCount} of ${dailyGoal}`}
+        value={
+          answeredCount > dailyGoal
+            ? `${answeredCount} today`
+            : `${answeredCount} of ${dailyGoal}`
+        }
         caption={isGoalMet ? 'Goal met' : 'Today’s goal'}
         onPress={() => navigation.navigate('Tabs', { screen: 'Practice' })}
       />

@@ -6,6 +6,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import { createTestPhone } from '../../../dev/testing/storeHarness';
 import { LIFETIME_PURCHASE } from '../../../dev/services.fake';
+import { DAY_MS } from '../../domain/calendar';
 import { formatInteger } from '../../domain/format';
 import { loadBank } from '../../services/bankLoader';
 
@@ -93,6 +94,19 @@ test('restoring an earlier purchase unlocks the app', async () => {
   billing.setOutcome('succeed');
   await pressControl('Restore purchases');
   expect(screen.getByText(ONBOARDING_TITLE)).toBeOnTheScreen();
+});
+
+test('a subscriber whose cached plan ran out sees no Paywall until the store has had time to answer', async () => {
+  const phone = createTestPhone({ billingOptions: {} });
+  const { actions } = await phone.launchApp();
+  await actions.purchasePlan('monthly');
+  await actions.saveNow();
+  phone.clock.advanceTime(40 * DAY_MS);
+  phone.services.billing.setOutcome('slow');
+  await renderApp(phone);
+  expect(screen.getByLabelText('Opening Upslope')).toBeOnTheScreen();
+  await advanceTimers(5000);
+  expect(screen.getByText('Restore purchases')).toBeOnTheScreen();
 });
 
 test('an unreachable store offers Retry', async () => {

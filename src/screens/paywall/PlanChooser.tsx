@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +11,7 @@ import { RadioCard } from '../../components/RadioCard';
 import type { PlanId } from '../../domain/entitlement';
 import { computeYearlySavingPercent, PLAN_NAMES } from '../../domain/plans';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useRestoreAction } from '../../hooks/useRestoreAction';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useStudyActions } from '../../hooks/useStudyStore';
@@ -94,11 +95,8 @@ export function PlanChooser({
   >('idle');
   const [message, setMessage] = useState<string | null>(null);
   const isPurchaseInFlight = useRef(false);
-  const showMessage = (text: string) => {
-    setMessage(text);
-    AccessibilityInfo.announceForAccessibility(text);
-  };
-  const { restore, isRestoring } = useRestoreAction(showMessage);
+  useChangeAnnouncement(message);
+  const { restore, isRestoring } = useRestoreAction(setMessage);
 
   async function purchase(planId: PlanId) {
     // Two presses can arrive before the button renders as busy.
@@ -114,7 +112,7 @@ export function PlanChooser({
     if (status === 'purchased') {
       onPurchased?.();
     } else if (status !== 'cancelled') {
-      showMessage(NOT_COMPLETED_MESSAGE);
+      setMessage(NOT_COMPLETED_MESSAGE);
     }
   }
 

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { KeypadKey } from '../../components/KeypadKey';
 import { FractionPreview } from '../../components/richText/FractionPreview';
 import { findEntryError, isEntryTooLong } from '../../domain/grading';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import {
   createThemedStyles,
   useTextMetrics,
@@ -43,6 +44,8 @@ export function NumericEntry({
   const isUnfinished = UNFINISHED_ENTRY_PATTERN.test(entry);
   const error = refusal ?? (isUnfinished ? null : findEntryError(entry));
 
+  useChangeAnnouncement(error ?? entry);
+
   function changeEntry(nextEntry: string) {
     const isRefused = isEntryTooLong(nextEntry);
     setRefusal(isRefused ? findEntryError(nextEntry) : null);
@@ -79,7 +82,7 @@ export function NumericEntry({
           />
         </View>
         {/* The message takes the preview's space, so that the keys stay still when it appears. */}
-        <View aria-live="polite" style={styles.feedback}>
+        <View style={styles.feedback}>
           {error !== null || isUnfinished ? (
             <AppText
               variant="caption"

@@ -14,6 +14,7 @@ import {
   filterQuestions,
 } from '../../domain/study/questionFilter';
 import { useAvailableQuestions } from '../../hooks/useAvailableQuestions';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useSessionLauncher } from '../../hooks/useSessionLauncher';
 import { useQuestionProgress } from '../../hooks/useStudyStore';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -42,19 +43,20 @@ export function CustomDrillSetupScreen({
     filter,
     useQuestionProgress(),
   ).length;
+  const matchSummary = describeMatches(matchCount, count);
+  useChangeAnnouncement(matchSummary);
   return (
     <StackPage
       topBar={{ title: 'Custom drill', onBack: navigation.goBack }}
       footer={
         <>
           <AppText
-            aria-live="polite"
             variant="caption"
             color={matchCount === 0 ? 'error' : 'textMuted'}
             align="center"
             maxScale={1.4}
           >
-            {describeMatches(matchCount, count)}
+            {matchSummary}
           </AppText>
           <Button
             label={`Start ${formatCount(Math.min(count, matchCount), 'question')}`}

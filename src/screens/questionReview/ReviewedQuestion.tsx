@@ -16,6 +16,7 @@ import {
   EMPTY_RESPONSE,
   type SessionItem,
 } from '../../domain/session/sessionQueries';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { layout } from '../../theme/layout';
 
@@ -37,6 +38,7 @@ export function ReviewedQuestion({
   isWide,
   onReveal,
 }: ReviewedQuestionProps) {
+  const navigation = useRootNavigation();
   const tagsRef = useScreenReaderFocus<View>();
   const isSplit =
     isWide && (question.passage !== undefined || question.figure !== undefined);
@@ -46,7 +48,11 @@ export function ReviewedQuestion({
       <MessageState
         icon={Lock}
         title="You’re working on this one"
-        message="It’s part of a test or drill in progress. It opens here once that’s graded."
+        message="It’s part of a test or drill in progress. It opens here once that’s over."
+        action={{
+          label: 'Go to Home to resume',
+          onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+        }}
       />
     );
   }

@@ -139,7 +139,7 @@ export function ReviewTabScreen() {
             icon={Layers}
             tone="gold"
             title="All due cards"
-            subtitle={`${formatCount(dueCardCount, 'card')} from every deck`}
+            subtitle={`${formatCount(dueCardCount, 'card')} to review today`}
             onPress={() => navigation.navigate('Flashcards', {})}
           />
         )}

@@ -14,6 +14,7 @@ import {
   findConflictingSession,
 } from '../../domain/session/sessionQueries';
 import { describeForm } from '../../domain/session/sessionTitles';
+import { isInLastModule } from '../../domain/session/stages';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSessionLauncher } from '../../hooks/useSessionLauncher';
@@ -33,8 +34,9 @@ export function ExpiredModuleStage() {
       session: currentSession,
     }),
   );
+  const isLast = isInLastModule(session);
   const conflict = useStudyState(state =>
-    findConflictingSession(state.activeSessions, session),
+    isLast ? undefined : findConflictingSession(state.activeSessions, session),
   );
   const questionCount = module.questionIds.length;
   const nextStageName =
@@ -58,7 +60,7 @@ export function ExpiredModuleStage() {
       footer={
         <>
           <Button
-            label={`Continue to ${nextStageName}`}
+            label={isLast ? 'See my score' : `Continue to ${nextStageName}`}
             onPress={() =>
               conflict
                 ? resolveConflict(conflict, continueSession)
@@ -92,7 +94,9 @@ export function ExpiredModuleStage() {
           accessory={String(questionCount - countAnswered(module))}
         />
       </RowCard>
-      <InfoNote text="The next timer starts when you continue. If this module doesn’t show what you can do, end without a score and your projected score won’t change." />
+      <InfoNote
+        text={`${isLast ? '' : 'The next timer starts when you continue. '}If this module doesn’t show what you can do, end without a score and your projected score won’t change.`}
+      />
     </StackPage>
   );
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import {
   advanceTimers,
@@ -53,6 +53,7 @@ test('the screen stays awake during a timed module, and not after leaving it', a
 
 test('screen-reader focus moves to a new question', async () => {
   await pressControl('Next');
+  await advanceTimers(500);
   expect(phone.services.screenReader.focusedElement.props['aria-label']).toBe(
     'Question 2',
   );
@@ -60,6 +61,7 @@ test('screen-reader focus moves to a new question', async () => {
 
 test('screen-reader focus moves into a dialog', async () => {
   await pressControl('Leave');
+  await advanceTimers(500);
   expect(phone.services.screenReader.focusedElement.props.children).toBe(
     'The clock keeps running',
   );
@@ -91,6 +93,19 @@ test('starting another test offers to end the running one without a score', asyn
     'abandoned',
     'inProgress',
   ]);
+});
+
+test('a double tap on Resume opens one player', async () => {
+  await pressControl('Leave');
+  await pressControl('Leave for now');
+  const banner = screen.getByRole('button', { name: /^Resume/ });
+  await act(async () => {
+    fireEvent.press(banner);
+    fireEvent.press(banner);
+  });
+  expect(
+    screen.getAllByText('Question 1 of 27', { includeHiddenElements: true }),
+  ).toHaveLength(1);
 });
 
 test('a failed write shows an error, keeps the answer and is retried', async () => {

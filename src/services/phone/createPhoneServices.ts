@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import NativeStoreBilling from '../../../specs/NativeStoreBilling';
 import NativeWakeLock from '../../../specs/NativeWakeLock';
@@ -28,5 +28,7 @@ export function createPhoneServices(databaseName = 'upslope'): Services {
     storage: createPhoneStorage(createAsyncStorage(databaseName)),
     wakeLock: NativeWakeLock,
     loadBank,
+    setSystemTheme: theme =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   };
 }

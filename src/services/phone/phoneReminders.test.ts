@@ -25,7 +25,7 @@ function createFixture() {
       timestampsById.set(id, timestamp);
       return id;
     }),
-    getNotificationSettings: jest.fn(),
+    getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
     getTriggerNotificationIds: async () => [...timestampsById.keys()],
     isChannelBlocked: jest.fn(async () => false),
     onBackgroundEvent: jest.fn(),
@@ -65,6 +65,15 @@ it('schedules an inexact alarm with a channel, an icon and a press action', asyn
     }),
     { type: 0, timestamp: NOW_MS + 5000, alarmManager: { type: 'inexact' } },
   );
+});
+
+it('schedules nothing without permission', async () => {
+  const { reminders, notifications, getSchedule } = createFixture();
+  notifications.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: 0,
+  });
+  await reminders.replaceSchedule([createReminder('break', 5000)]);
+  expect(getSchedule()).toEqual({});
 });
 
 it('overwrites by id and cancels only the other notifications', async () => {

@@ -45,6 +45,10 @@ export function createPhoneReminders(
     return isAuthorized && !(await notifications.isChannelBlocked(CHANNEL.id));
   }
 
+  async function hasPermission() {
+    return isPermitted(await notifications.getNotificationSettings());
+  }
+
   function isUpcoming(reminder: Reminder) {
     return reminder.timeMs >= clock.getTimeMs() + MIN_LEAD_TIME_MS;
   }
@@ -77,9 +81,11 @@ export function createPhoneReminders(
     if (obsoleteIds.length > 0) {
       await notifications.cancelTriggerNotifications(obsoleteIds);
     }
-    if (retainedIds.length > 0) {
-      await notifications.createChannel(CHANNEL);
+    // iOS rejects a request without permission, and the break warning never asks for it.
+    if (retainedIds.length === 0 || !(await hasPermission())) {
+      return;
     }
+    await notifications.createChannel(CHANNEL);
     for (const reminder of reminders) {
       // Time advances during the preceding native calls.
       if (isUpcoming(reminder)) {
@@ -89,8 +95,7 @@ export function createPhoneReminders(
   }
 
   return {
-    hasPermission: async () =>
-      isPermitted(await notifications.getNotificationSettings()),
+    hasPermission,
     requestPermission: async () =>
       isPermitted(await notifications.requestPermission()),
     replaceSchedule: reminders => enqueueTask(() => replaceSchedule(reminders)),
