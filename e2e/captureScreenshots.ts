@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { runCommand } from '../scripts/content/runCommand';
 import { openApp, type AppOptions } from './support/appDriver';
@@ -67,6 +68,9 @@ runCommand(async () => {
   const variants = VARIANTS.filter(
     variant => values.variant?.includes(variant.name) ?? true,
   );
+  if (values.tour === undefined && values.variant === undefined) {
+    rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  }
   const host = await startPreviewHost();
   try {
     for (const tour of tours) {

@@ -1,6 +1,6 @@
 /** Returns NaN if `values` is empty. */
 export function computeMedian(values: readonly number[]): number {
-  const sorted = values.toSorted((first, second) => first - second);
+  const sorted = [...values].sort((first, second) => first - second);
   const middle = (sorted.length - 1) / 2;
   return (
     ((sorted[Math.floor(middle)] ?? NaN) + (sorted[Math.ceil(middle)] ?? NaN)) /

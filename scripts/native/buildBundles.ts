@@ -1,7 +1,11 @@
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { findBundleErrors } from './bundleRules';
-import { PROJECT_DIRECTORY, runCommand, runReactNativeCli } from './runCommand';
+import {
+  PROJECT_DIRECTORY,
+  runExecutable,
+  runReactNativeCli,
+} from './runExecutable';
 
 const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'build');
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
@@ -41,7 +45,7 @@ function buildBundle(platform: 'ios' | 'android'): string[] {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
-  runCommand(getHermescPath(), [
+  runExecutable(getHermescPath(), [
     '-emit-binary',
     '-O',
     '-w',

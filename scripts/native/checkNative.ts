@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { PROJECT_DIRECTORY, runReactNativeCli } from './runCommand';
+import { PROJECT_DIRECTORY, runReactNativeCli } from './runExecutable';
 import { findSyntaxErrors, hasSyntaxCheck } from './syntaxErrors';
 import { getBuildInputPaths } from './xcodeProject';
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { BRAND_MARK } from '../../src/theme/brandMark';
 import { LIGHT_THEME_COLORS } from '../../src/theme/colors';
 import { launchChromium } from '../browser/launchChromium';
-import { PROJECT_DIRECTORY } from './runCommand';
+import { PROJECT_DIRECTORY } from './runExecutable';
 
 const ANDROID_DIRECTORY = join(PROJECT_DIRECTORY, 'android/app/src/main/res');
 const IOS_DIRECTORY = join(PROJECT_DIRECTORY, 'ios/Upslope/Images.xcassets');

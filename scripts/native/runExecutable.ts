@@ -5,7 +5,7 @@ export const PROJECT_DIRECTORY = resolve(__dirname, '../..');
 const MAX_OUTPUT_BYTE_COUNT = 64 * 1024 * 1024;
 
 /** Runs `executable` in the project directory and returns its stdout. Throws for a nonzero exit code. */
-export function runCommand(
+export function runExecutable(
   executable: string,
   commandArguments: string[],
 ): string {
@@ -18,5 +18,5 @@ export function runCommand(
 
 export function runReactNativeCli(commandArguments: string[]): string {
   const cliPath = require.resolve('@react-native-community/cli/build/bin.js');
-  return runCommand(process.execPath, [cliPath, ...commandArguments]);
+  return runExecutable(process.execPath, [cliPath, ...commandArguments]);
 }
