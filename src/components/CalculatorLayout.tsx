@@ -65,6 +65,6 @@ export function CalculatorLayout({
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   hidden: { display: 'none' },
-  bottomPane: { height: '72%', minHeight: 380, maxHeight: '100%' },
+  bottomPane: { height: '75%', minHeight: 380, maxHeight: '100%' },
   sidePane: { width: '55%' },
 });

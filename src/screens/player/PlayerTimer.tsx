@@ -67,7 +67,11 @@ export function PlayerTimer() {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginRight: SPACING.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -60,15 +60,13 @@ async function migrateStorage(
   const entries = Object.fromEntries(
     texts.filter((entry): entry is [string, string] => entry[1] !== null),
   );
-  const changes = migrations
-    .slice(storedVersion - 1)
-    .reduce(
-      (changed, migrate) => ({
-        ...changed,
-        ...migrate({ ...entries, ...changed }),
-      }),
-      {},
-    );
+  const changes = migrations.slice(storedVersion - 1).reduce(
+    (changed, migrate) => ({
+      ...changed,
+      ...migrate({ ...entries, ...changed }),
+    }),
+    {},
+  );
   await storage.setMany({
     ...changes,
     [FORMAT_VERSION_KEY]: String(migrations.length + 1),
