@@ -9,13 +9,13 @@ async function captureRenderError(
   app: AppDriver,
   capture: (stateName: string) => Promise<void>,
 ): Promise<void> {
+  await leavePlayer(app);
   await app.page.evaluate(message => {
     window.previewControls.services.wakeLock.setEnabled = () => {
       throw new Error(message);
     };
   }, INJECTED_ERROR_MESSAGE);
-  await leavePlayer(app);
-  await startFullTest(app);
+  await app.tap(/^Resume/);
   await app.waitForText('Something went wrong');
   const unexpectedViolations = app.violations
     .splice(0)
@@ -117,7 +117,7 @@ export const PURCHASE_TOURS: Tour[] = [
       await capture('damaged-record');
       await app.tap('OK');
       await app.runControl('setStorageMode', 'full');
-      await app.tap(/^Warm up/);
+      await startFullTest(app);
       await capture('storage-full');
       await captureRenderError(app, capture);
       await app.runControl('setStorageMode', 'unreadable');

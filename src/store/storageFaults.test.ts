@@ -62,7 +62,7 @@ test('a kill at every write of a full test resumes correctly', async () => {
       activity: app.getState().activity,
     });
   }
-}, 60_000);
+});
 
 describe('full storage', () => {
   let phone;

@@ -193,5 +193,4 @@ test.each([1, 2, 3])(
     expect(relaunchCount).toBeGreaterThan(30);
     expect(model.grades.size).toBeGreaterThan(200);
   },
-  60_000,
 );

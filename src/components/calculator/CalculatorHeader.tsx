@@ -33,6 +33,7 @@ export function CalculatorHeader({
 }: CalculatorHeaderProps) {
   const styles = useStyles();
   const isDegrees = angleUnit === 'degrees';
+  const angleLabel = isDegrees ? 'Deg' : 'Rad';
   const otherAngleUnit = isDegrees ? 'radians' : 'degrees';
   const swipe = usePanGesture({
     testID: 'header-swipe',
@@ -65,8 +66,8 @@ export function CalculatorHeader({
             Calculator
           </AppText>
           <ChipButton
-            label={isDegrees ? 'Deg' : 'Rad'}
-            spokenLabel={`Angles in ${angleUnit}. Switch to ${otherAngleUnit}`}
+            label={angleLabel}
+            spokenLabel={`${angleLabel}: angles in ${angleUnit}. Switch to ${otherAngleUnit}`}
             isHighlighted={isDegrees}
             onPress={() => onChangeAngleUnit(otherAngleUnit)}
           />
