@@ -18,7 +18,7 @@ const SAMPLE_LABELS: Record<SampleName, string> = {
   newStudent: 'New student',
   oneTest: 'One test',
   threeWeeks: 'Three weeks',
-  heavyYear: 'A heavy year',
+  heavyYear: 'A heavy year (slow to generate)',
 };
 const TIME_STEPS_MINUTES = {
   '−1 hour': -60,
