@@ -7,6 +7,7 @@ import { getCurrentModule } from '../src/domain/session/sessionQueries';
 import type { Session } from '../src/domain/session/sessionSchema';
 import type { SessionPlan } from '../src/domain/session/createSession';
 import type { StudyStore } from '../src/store/createStudyStore';
+import { selectActiveSession } from '../src/store/selectors';
 
 /** An answer that grades as `isCorrect`. */
 export function chooseAnswer(question: Question, isCorrect: boolean): string {
@@ -43,9 +44,7 @@ function listDecimalForms(exactAnswer: string): string[] {
 /** Drives the real store through the same actions that the screens dispatch. */
 export function createSimulatedStudent({ store, actions }: StudyStore) {
   function findSession(sessionId: string): Session | undefined {
-    return store
-      .getState()
-      .activeSessions.find(session => session.id === sessionId);
+    return selectActiveSession(store.getState(), sessionId);
   }
 
   function requireSession(sessionId: string): Session {

@@ -4,6 +4,7 @@ import {
   type Session,
 } from '../../src/domain/session/sessionSchema';
 import { createStudyStore } from '../../src/store/createStudyStore';
+import { KEY_PREFIXES } from '../../src/store/persistence/storageFormat';
 import type { FakeBillingOptions } from '../billing.fake';
 import { createFakeClock } from '../clock.fake';
 import { createFakeServices, LIFETIME_PURCHASE } from '../services.fake';
@@ -58,7 +59,7 @@ export function createTestPhone({
 
   function readStoredSessions(): Session[] {
     return [...memory.entries]
-      .filter(([key]) => key.startsWith('session/'))
+      .filter(([key]) => key.startsWith(KEY_PREFIXES.session))
       .map(([, text]) => sessionSchema.parse(JSON.parse(text)));
   }
 

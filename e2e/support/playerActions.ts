@@ -3,6 +3,7 @@ import type { Question } from '../../src/domain/bank/types';
 import { getCurrentModule } from '../../src/domain/session/sessionQueries';
 import type { Session } from '../../src/domain/session/sessionSchema';
 import { loadBank } from '../../src/services/bankLoader';
+import { KEY_PREFIXES } from '../../src/store/persistence/storageFormat';
 import type { AppDriver } from './appDriver';
 
 const KEYPAD_LABELS: Record<string, string> = {
@@ -13,7 +14,7 @@ const KEYPAD_LABELS: Record<string, string> = {
 
 export async function readSessions(app: AppDriver): Promise<Session[]> {
   const entries = Object.entries(await app.readStoredData()).filter(([key]) =>
-    key.startsWith('session/'),
+    key.startsWith(KEY_PREFIXES.session),
   );
   return entries
     .map(([, text]): Session => JSON.parse(text ?? ''))

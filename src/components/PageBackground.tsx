@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useThemeColors } from '../theme/appearance';
+import { layout } from '../theme/layout';
 
 /** Fills the screen and keeps `children` inside the top and side safe-area insets. */
 export function PageBackground({
@@ -16,7 +17,7 @@ export function PageBackground({
   const insets = useSafeAreaInsets();
   const gradientId = useId();
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+    <View style={[layout.fill, { backgroundColor: colors.background }]}>
       {!isPlain && (
         <Svg
           aria-hidden
@@ -36,7 +37,7 @@ export function PageBackground({
       )}
       <View
         style={[
-          styles.fill,
+          layout.fill,
           {
             paddingTop: insets.top,
             paddingLeft: insets.left,
@@ -49,5 +50,3 @@ export function PageBackground({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -11,6 +11,7 @@ import { describeFormBriefly } from '../domain/session/sessionTitles';
 import { useRemainingMs } from '../hooks/useRemainingMs';
 import { useSessionLauncher } from '../hooks/useSessionLauncher';
 import { useStudyState } from '../hooks/useStudyStore';
+import { selectActiveSession } from '../store/selectors';
 import { createThemedStyles } from '../theme/appearance';
 import { layout } from '../theme/layout';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -40,9 +41,7 @@ function ResumeBanner({ sessionId }: { sessionId: string }) {
   const isFocused = useIsFocused();
   const { openSession } = useSessionLauncher();
   const banner = useStudyState(state => {
-    const session = state.activeSessions.find(
-      candidate => candidate.id === sessionId,
-    );
+    const session = selectActiveSession(state, sessionId);
     return (
       session && {
         title: session.title,

@@ -1,4 +1,8 @@
-import type { PlanId, StoreEntitlement } from '../domain/entitlement';
+import type {
+  PlanId,
+  StoreEntitlement,
+  StoreName,
+} from '../domain/entitlement';
 
 export interface Plan {
   id: PlanId;
@@ -14,7 +18,7 @@ export type PurchaseResult =
 
 /** A method rejects when the store is unreachable. `null` means that the store answered and listed nothing. */
 export interface Billing {
-  readonly storeName: 'appStore' | 'playStore';
+  readonly storeName: StoreName;
   getPlans(): Promise<Plan[]>;
   purchase(planId: PlanId): Promise<PurchaseResult>;
   restore(): Promise<StoreEntitlement | null>;

@@ -11,6 +11,13 @@ export function selectQuestionProgress(state: StudyState): QuestionProgress {
   };
 }
 
+export function selectActiveSession(
+  state: StudyState,
+  sessionId: string,
+): Session | undefined {
+  return state.activeSessions.find(session => session.id === sessionId);
+}
+
 /** Returns the session if it is in memory: active, or the last one that ended. */
 export function selectSession(
   state: StudyState,
@@ -20,9 +27,7 @@ export function selectSession(
     state.lastEndedSession?.id === sessionId
       ? state.lastEndedSession
       : undefined;
-  return (
-    state.activeSessions.find(session => session.id === sessionId) ?? ended
-  );
+  return selectActiveSession(state, sessionId) ?? ended;
 }
 
 /** A full test withholds even its submitted modules. */

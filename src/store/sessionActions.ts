@@ -23,7 +23,11 @@ import { applySessionTransition } from '../domain/study/studyRecords';
 import { applySessionLifecycle } from '../domain/study/summaries';
 import type { Bank } from '../services/bankLoader';
 import { getSessionKey } from './persistence/storageFormat';
-import { selectQuestionProgress, selectRunningQuestionIds } from './selectors';
+import {
+  selectActiveSession,
+  selectQuestionProgress,
+  selectRunningQuestionIds,
+} from './selectors';
 import type { StoreCore } from './storeCore';
 
 export type StartResult =
@@ -61,9 +65,7 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
   /** Does nothing while the app is locked or once the session has ended. */
   function dispatchSessionEvent(sessionId: string, event: SessionEvent): void {
     const state = store.getState();
-    const previous = state.activeSessions.find(
-      session => session.id === sessionId,
-    );
+    const previous = selectActiveSession(state, sessionId);
     if (previous === undefined || state.bank === null) {
       return;
     }

@@ -18,6 +18,7 @@ import {
   type Size,
 } from '../../domain/calculator/viewport';
 import { createThemedStyles } from '../../theme/appearance';
+import { layout } from '../../theme/layout';
 import { RADIUS } from '../../theme/tokens';
 import { CalculatorHeader } from './CalculatorHeader';
 import { CalculatorKeypad, KEYPAD_HEIGHT } from './CalculatorKeypad';
@@ -153,7 +154,7 @@ export default function CalculatorSheet({
   const isEditing = editor.activeState !== null;
   const hasTwoColumns = bodySize !== null && isWide(bodySize);
   const panelStyle = hasTwoColumns
-    ? styles.fill
+    ? layout.fill
     : bodySize &&
       getPanelStyle(bodySize.height - bottomInset, isEditing, detail !== null);
 
@@ -171,7 +172,7 @@ export default function CalculatorSheet({
       />
       <View
         onLayout={handleBodyLayout}
-        style={[styles.fill, hasTwoColumns && styles.columns]}
+        style={[layout.fill, hasTwoColumns && styles.columns]}
       >
         <View
           testID="calculator-graph"
@@ -219,7 +220,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: `0 -4px 20px ${colors.shadow}`,
   },
-  fill: { flex: 1 },
   columns: { flexDirection: 'row' },
   graph: { flex: 1, overflow: 'hidden' },
   controlRow: { borderTopWidth: 1, borderColor: colors.border },

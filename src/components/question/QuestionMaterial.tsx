@@ -9,6 +9,10 @@ interface QuestionMaterialProps {
   onToggleSentence?: (sentenceIndex: number) => void;
 }
 
+export function hasMaterial(question: Question): boolean {
+  return question.passage !== undefined || question.figure !== undefined;
+}
+
 /** The figure and passage that a question's stem refers to. */
 export const QuestionMaterial = memo(function QuestionMaterialContent({
   question,

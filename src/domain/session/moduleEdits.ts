@@ -3,7 +3,7 @@ import type { CalculatorState } from '../calculator/calculatorState';
 import { toggleItem } from '../collections';
 import { findEntryError, isCorrectAnswer } from '../grading';
 import type { SessionContext } from './sessionContext';
-import { getResponse } from './sessionQueries';
+import { canCheckResponse, getResponse } from './sessionQueries';
 import type { QuestionResponse, SessionModule } from './sessionSchema';
 
 export type ResponseEdit =
@@ -121,7 +121,7 @@ function editResponse(
       };
     }
     case 'check':
-      return module.timeLimitMs === null && response.isAnswered
+      return canCheckResponse(module, response)
         ? gradeResponse(response, questionId, context)
         : response;
   }

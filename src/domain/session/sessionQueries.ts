@@ -62,6 +62,18 @@ export function isCorrectResponse(response: QuestionResponse): boolean {
   return response.grade?.outcome === 'correct';
 }
 
+/** Only an untimed module grades an answer before it is submitted. */
+export function canCheckResponse(
+  module: SessionModule,
+  response: QuestionResponse,
+): boolean {
+  return (
+    module.timeLimitMs === null &&
+    response.isAnswered &&
+    response.grade === null
+  );
+}
+
 export function countCorrect(module: SessionModule): number {
   return Object.values(module.responses).filter(isCorrectResponse).length;
 }

@@ -12,13 +12,23 @@ import {
 import type { Session, SessionModule } from './sessionSchema';
 
 export const BREAK_MINUTES = 10;
-const FULL_TEST_MODULE_COUNT = 4;
+export const FULL_TEST_MODULE_COUNT = 4;
 
 export function replaceCurrentModule(
   session: Session,
   module: SessionModule,
 ): Session {
   return { ...session, modules: [...session.modules.slice(0, -1), module] };
+}
+
+function gradeCurrentModule(
+  session: Session,
+  context: SessionContext,
+): Session {
+  return replaceCurrentModule(
+    session,
+    gradeModule(getCurrentModule(session), context),
+  );
 }
 
 export function isInLastModule(fullTest: Session): boolean {
@@ -51,10 +61,7 @@ export function endSession(
   status: 'completed' | 'abandoned',
   context: SessionContext,
 ): Session {
-  const graded = replaceCurrentModule(
-    session,
-    gradeModule(getCurrentModule(session), context),
-  );
+  const graded = gradeCurrentModule(session, context);
   return {
     ...graded,
     status,
@@ -76,10 +83,7 @@ export function submitModule(
   if (session.type !== 'fullTest') {
     return endSession(session, 'completed', context);
   }
-  const graded = replaceCurrentModule(
-    session,
-    gradeModule(getCurrentModule(session), context),
-  );
+  const graded = gradeCurrentModule(session, context);
   return { ...graded, status: 'betweenModules', timer: null };
 }
 

@@ -8,6 +8,7 @@ import { FooterBar } from '../../components/FooterBar';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import {
+  canCheckResponse,
   getCurrentQuestionId,
   getResponse,
 } from '../../domain/session/sessionQueries';
@@ -30,10 +31,7 @@ export function PlayerFooter({
         questionId: getCurrentQuestionId(module),
         currentIndex: module.currentIndex,
         questionCount: module.questionIds.length,
-        canCheck:
-          module.timeLimitMs === null &&
-          response.isAnswered &&
-          response.grade === null,
+        canCheck: canCheckResponse(module, response),
         gradedCount: Object.values(module.responses).filter(
           ({ grade }) => grade !== null,
         ).length,

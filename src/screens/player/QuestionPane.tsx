@@ -5,7 +5,10 @@ import { InfoNote } from '../../components/InfoNote';
 import { BookmarkButton } from '../../components/question/BookmarkButton';
 import { GradedAnswer } from '../../components/question/GradedAnswer';
 import { QuestionColumns } from '../../components/question/QuestionColumns';
-import { QuestionMaterial } from '../../components/question/QuestionMaterial';
+import {
+  hasMaterial,
+  QuestionMaterial,
+} from '../../components/question/QuestionMaterial';
 import { RichText } from '../../components/richText/RichText';
 import type { Question } from '../../domain/bank/types';
 import { getResponse } from '../../domain/session/sessionQueries';
@@ -85,10 +88,7 @@ export const QuestionPane = memo(function QuestionPaneContent({
   const isChoice = question.format === 'mcq';
   // The keypad needs a column of its own, so a numeric question's stem moves to the side.
   const isStemOnSide = isSplit && !isChoice;
-  const hasSideColumn =
-    isStemOnSide ||
-    (isSplit &&
-      (question.passage !== undefined || question.figure !== undefined));
+  const hasSideColumn = isStemOnSide || (isSplit && hasMaterial(question));
 
   return (
     <QuestionColumns

@@ -7,7 +7,10 @@ import { MessageState } from '../../components/MessageState';
 import { ChoiceRow } from '../../components/question/ChoiceRow';
 import { GradedAnswer } from '../../components/question/GradedAnswer';
 import { QuestionColumns } from '../../components/question/QuestionColumns';
-import { QuestionMaterial } from '../../components/question/QuestionMaterial';
+import {
+  hasMaterial,
+  QuestionMaterial,
+} from '../../components/question/QuestionMaterial';
 import { RichText } from '../../components/richText/RichText';
 import { CHOICE_LETTERS } from '../../domain/bank/taxonomy';
 import type { Question } from '../../domain/bank/types';
@@ -40,8 +43,7 @@ export function ReviewedQuestion({
 }: ReviewedQuestionProps) {
   const navigation = useRootNavigation();
   const tagsRef = useScreenReaderFocus<View>();
-  const isSplit =
-    isWide && (question.passage !== undefined || question.figure !== undefined);
+  const isSplit = isWide && hasMaterial(question);
   const response = item?.response ?? EMPTY_RESPONSE;
   if (visibility === 'withheld') {
     return (

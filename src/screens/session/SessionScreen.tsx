@@ -11,6 +11,7 @@ import {
   useStudyState,
 } from '../../hooks/useStudyStore';
 import type { RootScreenProps } from '../../navigation/routes';
+import { selectActiveSession } from '../../store/selectors';
 import { QuestionPlayer } from '../player/QuestionPlayer';
 import { SessionResults } from '../results/SessionResults';
 import { BreakStage } from './BreakStage';
@@ -56,9 +57,7 @@ export function SessionScreen({
 }: RootScreenProps<'Session'>) {
   const { sessionId } = route.params;
   const stage = useStudyState(state => {
-    const session = state.activeSessions.find(
-      candidate => candidate.id === sessionId,
-    );
+    const session = selectActiveSession(state, sessionId);
     return (
       session && {
         sessionId,
