@@ -36,7 +36,6 @@ export interface FakeBillingOptions {
   slowDelayMs?: number;
   /** Called after a completed purchase, which also resets an `expired`, `revoked` or `nothingToRestore` outcome. */
   onChange?(purchase: StoreEntitlement): void;
-  onOpenSubscriptionManagement?(): void;
 }
 
 export interface FakeBilling extends Billing {
@@ -55,7 +54,6 @@ export function createFakeBilling({
   initialPurchase = null,
   slowDelayMs = 8000,
   onChange,
-  onOpenSubscriptionManagement,
 }: FakeBillingOptions): FakeBilling {
   const listeners = new Set<() => void>();
   let outcome = initialOutcome;
@@ -140,7 +138,6 @@ export function createFakeBilling({
     },
     async openSubscriptionManagement() {
       await simulateRequest();
-      onOpenSubscriptionManagement?.();
     },
     getOutcome: () => outcome,
     setOutcome(nextOutcome) {

@@ -12,7 +12,7 @@ const KEYPAD_LABELS: Record<string, string> = {
   '.': 'Decimal point',
 };
 
-export async function readSessions(app: AppDriver): Promise<Session[]> {
+async function readSessions(app: AppDriver): Promise<Session[]> {
   const entries = Object.entries(await app.readStoredData()).filter(([key]) =>
     key.startsWith(KEY_PREFIXES.session),
   );

@@ -10,7 +10,6 @@ import { TopBar, type TopBarProps } from './TopBar';
 interface StackPageProps {
   topBar?: TopBarProps;
   footer?: ReactNode;
-  isPlain?: boolean;
   /** The page scrolls back to the top when this changes. */
   contentKey?: string;
   children: ReactNode;
@@ -20,14 +19,13 @@ interface StackPageProps {
 export function StackPage({
   topBar,
   footer,
-  isPlain,
   contentKey,
   children,
 }: StackPageProps) {
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom);
   return (
-    <PageBackground isPlain={isPlain}>
+    <PageBackground>
       {topBar && <TopBar {...topBar} />}
       <ScrollView
         key={contentKey}

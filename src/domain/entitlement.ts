@@ -12,7 +12,7 @@ const MIN_OMISSION_COUNT = 3;
 const BILLING_PERIOD_MONTHS = { monthly: 1, yearly: 12 } as const;
 
 /** Times are milliseconds since the Unix epoch. */
-export const storeEntitlementSchema = z.object({
+const storeEntitlementSchema = z.object({
   plan: z.enum(PLAN_IDS),
   active: z.boolean(),
   /** `null` for the lifetime plan. */

@@ -13,7 +13,7 @@ export const CHOICE_LETTERS = ['A', 'B', 'C', 'D'] as const;
 export type ChoiceLetter = (typeof CHOICE_LETTERS)[number];
 
 /** Domains and subskills, in the order that a module presents them. */
-export const SUBSKILLS_BY_DOMAIN = {
+const SUBSKILLS_BY_DOMAIN = {
   'Craft and Structure': [
     'Words in Context',
     'Text Structure and Purpose',

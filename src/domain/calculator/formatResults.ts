@@ -36,7 +36,7 @@ export function formatNumber(
 }
 
 /** Returns `value` as a fraction in lowest terms, or null for an integer or a value that is no simple fraction. */
-export function formatFraction(value: number): string | null {
+function formatFraction(value: number): string | null {
   const tolerance = 1e-14 * Math.abs(value);
   // Any value is within 1/q² of some fraction with denominator q, so q is limited to keep chance matches rare.
   const maxDenominator = Math.min(MAX_DENOMINATOR, Math.sqrt(1e-4 / tolerance));

@@ -3,7 +3,7 @@ import { addDays, listDates, type LocalDate } from '../calendar';
 import { groupItems } from '../collections';
 
 /** The wait in days for boxes 1 to 5. */
-export const REVIEW_INTERVAL_DAYS = [1, 3, 7, 14, 30] as const;
+const REVIEW_INTERVAL_DAYS = [1, 3, 7, 14, 30] as const;
 
 const reviewItemSchema = z.object({
   box: z.int().min(1).max(REVIEW_INTERVAL_DAYS.length),
