@@ -17,7 +17,7 @@ import type {
 import { layout } from '../theme/layout';
 import { AppText } from './AppText';
 import { MultiChoiceChips } from './Chips';
-import { Overline } from './SectionHeading';
+import { Overline } from './Overline';
 
 export const STATUS_NAMES: Record<StatusFilter, string> = {
   unseen: 'Unseen',

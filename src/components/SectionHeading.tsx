@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 
@@ -11,27 +10,6 @@ export function SectionHeading({ title }: { title: string }) {
   );
 }
 
-/** A small uppercase label above a card's content. */
-export function Overline({
-  text,
-  color = 'textMuted',
-}: {
-  text: string;
-  color?: ColorName;
-}) {
-  return (
-    <AppText
-      variant="captionStrong"
-      color={color}
-      maxScale={1.5}
-      style={styles.overline}
-    >
-      {text}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
   heading: { marginTop: SPACING.sm },
-  overline: { textTransform: 'uppercase', letterSpacing: 0.7 },
 });

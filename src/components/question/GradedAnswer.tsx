@@ -7,9 +7,9 @@ import { layout } from '../../theme/layout';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Overline } from '../Overline';
 import { FractionPreview } from '../richText/FractionPreview';
 import { RichText } from '../richText/RichText';
-import { Overline } from '../SectionHeading';
 import { ChoiceRow } from './ChoiceRow';
 
 interface GradedAnswerProps {

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { EmphasisCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { MeterBar } from '../../components/MeterBar';
-import { Overline } from '../../components/SectionHeading';
+import { Overline } from '../../components/Overline';
 import { TestDateSheet } from '../../components/TestDateSheet';
 import { Touchable } from '../../components/Touchable';
 import { SECTIONS, type Section } from '../../domain/bank/taxonomy';

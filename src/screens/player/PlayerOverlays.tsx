@@ -3,7 +3,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import { Button } from '../../components/Button';
 import { DialogCard } from '../../components/DialogCard';
 import { ModalLayer } from '../../components/ModalLayer';
-import { Overline } from '../../components/SectionHeading';
+import { Overline } from '../../components/Overline';
 import { SheetPanel } from '../../components/SheetPanel';
 import { TextSizePicker } from '../../components/TextSizePicker';
 import type { Section } from '../../domain/bank/taxonomy';

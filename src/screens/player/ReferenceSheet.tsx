@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { FigureView } from '../../components/figures/FigureView';
+import { Overline } from '../../components/Overline';
 import { RichText } from '../../components/richText/RichText';
-import { Overline } from '../../components/SectionHeading';
 import { useBank } from '../../hooks/useBank';
 import { createThemedStyles } from '../../theme/appearance';
 import { RADIUS, SPACING } from '../../theme/tokens';

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { SingleChoiceChips } from '../../components/Chips';
 import { InfoNote } from '../../components/InfoNote';
 import { NumberPicker } from '../../components/NumberPicker';
-import { Overline } from '../../components/SectionHeading';
+import { Overline } from '../../components/Overline';
 import { StackPage } from '../../components/StackPage';
 import {
   DOMAINS_BY_SECTION,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, EmphasisCard } from '../../components/Card';
-import { Overline } from '../../components/SectionHeading';
+import { Overline } from '../../components/Overline';
 import { StackPage } from '../../components/StackPage';
 import { getSubskills } from '../../domain/bank/taxonomy';
 import { formatCount, formatPercent } from '../../domain/format';

@@ -1,4 +1,4 @@
-import { AccuracyRow } from '../../components/MeterBar';
+import { AccuracyRow } from '../../components/AccuracyRow';
 import { formatPercent } from '../../domain/format';
 import {
   computeMastery,

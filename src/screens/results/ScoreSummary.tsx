@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmphasisCard } from '../../components/Card';
-import { Overline } from '../../components/SectionHeading';
+import { Overline } from '../../components/Overline';
 import {
   SECTION_NAMES,
   SECTIONS,

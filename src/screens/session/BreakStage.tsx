@@ -10,7 +10,7 @@ import { CountdownText } from '../../components/CountdownText';
 import { IconBadge } from '../../components/IconBadge';
 import { InfoNote } from '../../components/InfoNote';
 import { ListRow } from '../../components/ListRow';
-import { Overline } from '../../components/SectionHeading';
+import { Overline } from '../../components/Overline';
 import { StackPage } from '../../components/StackPage';
 import { formatCountdown } from '../../domain/format';
 import { useRemainingMs } from '../../hooks/useRemainingMs';

@@ -6,7 +6,7 @@ import { EmphasisCard, RowCard } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { InfoNote } from '../../components/InfoNote';
 import { ListRow } from '../../components/ListRow';
-import { Overline } from '../../components/SectionHeading';
+import { Overline } from '../../components/Overline';
 import { StackPage } from '../../components/StackPage';
 import {
   countAnswered,
