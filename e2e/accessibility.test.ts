@@ -2,12 +2,10 @@ import axe from 'axe-core';
 import assert from 'node:assert/strict';
 import { testApp } from './support/appTest';
 import { ALL_TOURS } from './tours/allTours';
-
-/** Contrast cannot be measured during a fade. */
-const ANIMATION_WAIT_MS = 450;
+import { waitForAnimations } from './tours/tour';
 
 async function listSeriousViolations(app) {
-  await app.page.waitForTimeout(ANIMATION_WAIT_MS);
+  await waitForAnimations(app);
   await app.page.evaluate(axe.source);
   const { violations } = await app.page.evaluate(() =>
     window.axe.run({ resultTypes: ['violations'] }),

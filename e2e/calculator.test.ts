@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
-import { testApp } from './support/appTest';
+import { NEW_STUDENT, testApp } from './support/appTest';
 import {
   dragFingers,
   pressCalculatorKeys,
   readGraph,
 } from './support/calculatorActions';
 import { startMathModule } from './support/playerActions';
-
-const NEW_STUDENT = { sample: 'newStudent' };
 
 async function graphParabola(app) {
   await startMathModule(app);

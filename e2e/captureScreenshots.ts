@@ -4,10 +4,9 @@ import { runCommand } from '../scripts/content/runCommand';
 import { openApp, type AppOptions } from './support/appDriver';
 import { startPreviewHost, type PreviewHost } from './support/previewServer';
 import { ALL_TOURS } from './tours/allTours';
-import type { Tour } from './tours/tour';
+import { waitForAnimations, type Tour } from './tours/tour';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-const ANIMATION_WAIT_MS = 450;
 
 const VARIANTS: { name: string; options: AppOptions; isMainOnly: boolean }[] = [
   { name: 'light', options: { colorScheme: 'light' }, isMainOnly: false },
@@ -35,7 +34,7 @@ async function captureTour(
   let captureCount = 0;
   const capture = async (stateName: string) => {
     captureCount += 1;
-    await app.page.waitForTimeout(ANIMATION_WAIT_MS);
+    await waitForAnimations(app);
     await app.page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variant.name}/${tour.name}-${captureCount}-${stateName}.png`,
     });

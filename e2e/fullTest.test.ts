@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { MINUTE_MS } from '../src/domain/calendar';
-import { testApp } from './support/appTest';
+import { NEW_STUDENT, testApp } from './support/appTest';
 import {
   answerQuestion,
   completeTimedModule,
@@ -12,8 +12,6 @@ import {
   submitIncompleteModule,
   typeOnKeypad,
 } from './support/playerActions';
-
-const NEW_STUDENT = { sample: 'newStudent' };
 
 async function waitForHeader(app, title) {
   await app.findRole('button', `${title}. Directions and text size`).waitFor();

@@ -1,13 +1,8 @@
 import assert from 'node:assert/strict';
 import { DAY_MS } from '../src/domain/calendar';
-import { testApp } from './support/appTest';
-import { completeUntimedDrill } from './support/playerActions';
-
-async function finishOnboarding(app) {
-  await app.tap('Not sure yet');
-  await app.tap('Continue');
-  await app.tap('Start studying');
-}
+import { NEW_STUDENT, testApp } from './support/appTest';
+import { completeUntimedDrill, startFullTest } from './support/playerActions';
+import { finishOnboarding } from './support/studyActions';
 
 testApp(
   'acceptance check 1: a fresh install shows the Paywall and no way to a question',
@@ -66,10 +61,9 @@ for (const [description, outcome, closedDayCount] of [
 
 testApp(
   'a refund that arrives during a test locks the app on foreground',
-  { sample: 'newStudent' },
+  NEW_STUDENT,
   async app => {
-    await app.tap('Full test');
-    await app.tap('Start the test');
+    await startFullTest(app);
     await app.runControl('setForeground', false);
     await app.runControl('setStoreOutcome', 'revoked');
     await app.runControl('setForeground', true);

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { DAY_MS } from '../src/domain/calendar';
 import { splitSearchWords } from '../src/domain/search/searchIndex';
-import { testApp } from './support/appTest';
+import { NEW_STUDENT, testApp } from './support/appTest';
 import {
   completeTimedModule,
   completeUntimedDrill,
   leavePlayer,
   readModuleQuestions,
+  startFullTest,
   startMathModule,
 } from './support/playerActions';
-
-const NEW_STUDENT = { sample: 'newStudent' };
+import { findBrowseRows } from './support/studyActions';
 
 async function completeQuick10(app, correctCount) {
   await app.openTab('Practice');
@@ -25,10 +25,6 @@ async function searchBank(app, query) {
   await app.openTab('Browse');
   await app.tap('Search');
   await app.findRole('searchbox', 'Search questions').fill(query);
-}
-
-function findBrowseRows(app) {
-  return app.page.getByRole('button', { name: / · (Easy|Medium|Hard)/ });
 }
 
 /** The longest plain words of `question`, which together identify it. */
@@ -246,8 +242,7 @@ testApp(
   'the Browser never reveals a question of a running test',
   NEW_STUDENT,
   async app => {
-    await app.tap('Full test');
-    await app.tap('Start the test');
+    await startFullTest(app);
     const [question] = await readModuleQuestions(app);
     await leavePlayer(app);
     await searchBank(app, listDistinctWords(question).join(' '));

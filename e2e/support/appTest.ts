@@ -3,6 +3,8 @@ import { after, before, test } from 'node:test';
 import { openApp, type AppDriver, type AppOptions } from './appDriver';
 import { startPreviewHost, type PreviewHost } from './previewServer';
 
+export const NEW_STUDENT: AppOptions = { sample: 'newStudent' };
+
 let host: PreviewHost;
 before(async () => {
   host = await startPreviewHost();

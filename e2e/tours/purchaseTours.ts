@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/appDriver';
 import { leavePlayer, startFullTest } from '../support/playerActions';
+import { finishOnboarding } from '../support/studyActions';
 import { scrollPage, type Tour } from './tour';
 
 const INJECTED_ERROR_MESSAGE = 'Injected render error';
@@ -104,9 +105,7 @@ export const PURCHASE_TOURS: Tour[] = [
     isMain: false,
     async run(app, capture) {
       await app.tap(/^Continue/);
-      await app.tap('Not sure yet');
-      await app.tap('Continue');
-      await app.tap('Start studying');
+      await finishOnboarding(app);
       await app.tap('Settings');
       await app.tap('Change plan');
       await capture('change-plan');

@@ -5,6 +5,7 @@ import {
   readModuleQuestions,
   submitIncompleteModule,
 } from '../support/playerActions';
+import { findBrowseRows } from '../support/studyActions';
 import { scrollPage, type Tour } from './tour';
 
 function createTabTour(sample: SampleName): Tour {
@@ -98,10 +99,7 @@ export const STUDY_TOURS: Tour[] = [
       await capture('no-match');
       await app.tap('Clear search and filters');
       await app.tap('Unseen', 'checkbox');
-      await app.page
-        .getByRole('button', { name: / · (Easy|Medium|Hard)/ })
-        .first()
-        .click();
+      await findBrowseRows(app).first().click();
       await capture('unseen-question');
     },
   },

@@ -1,5 +1,7 @@
 import type { AppDriver, AppOptions } from '../support/appDriver';
 
+const ANIMATION_WAIT_MS = 450;
+
 /** A path through the app that stops at each screen and state. Screenshots and the accessibility test share it. */
 export interface Tour {
   name: string;
@@ -10,6 +12,11 @@ export interface Tour {
     app: AppDriver,
     capture: (stateName: string) => Promise<void>,
   ): Promise<void>;
+}
+
+/** A screenshot or a contrast measurement during a fade shows intermediate colors. */
+export function waitForAnimations(app: AppDriver): Promise<void> {
+  return app.page.waitForTimeout(ANIMATION_WAIT_MS);
 }
 
 /** Scrolls the visible scroll views by `distance` points. */
