@@ -41,7 +41,7 @@ export function injectStorageFaults(
   storage: KeyValueStorage,
   getMode: () => StorageMode,
 ): KeyValueStorage {
-  async function runUnless<Result>(
+  async function injectFault<Result>(
     failingMode: StorageMode,
     runOperation: () => Promise<Result>,
   ): Promise<Result> {
@@ -51,9 +51,9 @@ export function injectStorageFaults(
     return runOperation();
   }
   return {
-    getAllKeys: () => runUnless('unreadable', () => storage.getAllKeys()),
-    getMany: keys => runUnless('unreadable', () => storage.getMany(keys)),
-    setMany: entries => runUnless('full', () => storage.setMany(entries)),
-    removeMany: keys => runUnless('full', () => storage.removeMany(keys)),
+    getAllKeys: () => injectFault('unreadable', () => storage.getAllKeys()),
+    getMany: keys => injectFault('unreadable', () => storage.getMany(keys)),
+    setMany: entries => injectFault('full', () => storage.setMany(entries)),
+    removeMany: keys => injectFault('full', () => storage.removeMany(keys)),
   };
 }

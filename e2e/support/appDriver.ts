@@ -97,7 +97,7 @@ export async function openApp(
     );
   }
 
-  async function launch() {
+  async function loadPhonePage() {
     await page.goto(`${host.origin}/phone.html`);
     await page.getByRole('button').first().waitFor();
   }
@@ -110,10 +110,10 @@ export async function openApp(
     });
   }
 
-  await launch();
+  await loadPhonePage();
   if (sample !== undefined) {
     await runControl('loadSample', sample);
-    await launch();
+    await loadPhonePage();
   }
 
   return {
@@ -131,7 +131,7 @@ export async function openApp(
     async relaunch(closedMs = 0) {
       await readStoredData();
       await runControl('addClosedTime', closedMs);
-      await launch();
+      await loadPhonePage();
     },
     close: () => context.close(),
   };

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import type { Question } from '../domain/bank/types';
 import { excludeQuestions } from '../domain/study/questionFilter';
-import { selectRunningQuestionIds } from '../store/selectors';
+import { selectWithheldQuestionIds } from '../store/selectors';
 import { useBank } from './useBank';
 import { useStudyState } from './useStudyStore';
 
-/** The bank without the ungraded questions of running sessions. */
+/** The bank without the questions that active sessions withhold. */
 export function useAvailableQuestions(): readonly Question[] {
   const { questions } = useBank();
-  const runningQuestionIds = useStudyState(selectRunningQuestionIds);
+  const withheldQuestionIds = useStudyState(selectWithheldQuestionIds);
   return useMemo(
-    () => excludeQuestions(questions, runningQuestionIds),
-    [questions, runningQuestionIds],
+    () => excludeQuestions(questions, withheldQuestionIds),
+    [questions, withheldQuestionIds],
   );
 }

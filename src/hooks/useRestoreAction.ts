@@ -10,12 +10,12 @@ const RESTORE_MESSAGES = {
 export function useRestoreAction(showMessage: (message: string) => void) {
   const { restorePurchases } = useStudyActions();
   const [isRestoring, setIsRestoring] = useState(false);
-  async function restore() {
+  async function startRestore() {
     if (!isRestoring) {
       setIsRestoring(true);
       showMessage(RESTORE_MESSAGES[await restorePurchases()]);
       setIsRestoring(false);
     }
   }
-  return { restore, isRestoring };
+  return { startRestore, isRestoring };
 }

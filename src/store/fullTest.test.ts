@@ -24,7 +24,7 @@ function getRemainingMinutes(sessionId) {
   );
 }
 
-function passMinutes(minutes) {
+function advanceMinutes(minutes) {
   phone.clock.advanceTime(minutes * MINUTE_MS);
   app.actions.synchronizeClock({ wasAppClosed: false });
 }
@@ -99,7 +99,7 @@ describe('routing', () => {
 describe('time', () => {
   test('a module that expires on screen opens the next with its full time', () => {
     const sessionId = app.startSession({ type: 'fullTest' });
-    passMinutes(32);
+    advanceMinutes(32);
     expect(app.requireSession(sessionId).modules).toHaveLength(2);
     expect(getRemainingMinutes(sessionId)).toBe(32);
   });
@@ -122,15 +122,15 @@ describe('time', () => {
 
   test('setting the clock back does not raise the remaining time', async () => {
     const sessionId = app.startSession({ type: 'fullTest' });
-    passMinutes(12);
+    advanceMinutes(12);
     await reopenAfterMinutes(-60);
     expect(getRemainingMinutes(sessionId)).toBe(20);
   });
 
   test('the countdown keeps running after the clock is set back', () => {
     const sessionId = app.startSession({ type: 'fullTest' });
-    passMinutes(-60);
-    passMinutes(5);
+    advanceMinutes(-60);
+    advanceMinutes(5);
     expect(getRemainingMinutes(sessionId)).toBe(27);
   });
 
@@ -168,9 +168,9 @@ describe('time', () => {
 
   test('time off screen is not charged to a question', () => {
     const sessionId = app.startSession({ type: 'fullTest' });
-    passMinutes(1);
+    advanceMinutes(1);
     app.actions.dispatchSessionEvent(sessionId, { kind: 'hide' });
-    passMinutes(5);
+    advanceMinutes(5);
     expect(Object.values(app.getModule(sessionId).responses)).toMatchObject([
       { timeSpentMs: MINUTE_MS },
     ]);

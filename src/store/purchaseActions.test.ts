@@ -80,7 +80,7 @@ test('setting the clock back does not revive a lapsed subscription', async () =>
   expect(isUnlocked()).toBe(false);
 });
 
-test('a slow store is given up on after 5 seconds, and the cache holds', async () => {
+test('a store request times out after 5 seconds, and the cached entitlement applies', async () => {
   await app.actions.purchasePlan('monthly');
   jest.useFakeTimers();
   phone.services.billing.setOutcome('slow');

@@ -28,7 +28,7 @@ function rejectAfterTimeout<Value>(request: Promise<Value>): Promise<Value> {
 }
 
 export function createPurchaseActions(
-  { store, services, commit }: StoreCore,
+  { store, services, commitChanges }: StoreCore,
   onUnlock: () => void,
 ) {
   const { billing, clock } = services;
@@ -44,7 +44,7 @@ export function createPurchaseActions(
     const lockTimeMs = entitlement?.active
       ? Math.min(nowMs, getLockTimeMs(entitlement))
       : nowMs;
-    commit({
+    commitChanges({
       bank: null,
       entitlement: entitlement && observeTime(entitlement, nowMs),
       activeSessions: activeSessions.map(session =>
@@ -80,7 +80,7 @@ export function createPurchaseActions(
     answer: StoreEntitlement | null,
   ): Promise<void> {
     const context = { nowMs: clock.getTimeMs(), storeName: billing.storeName };
-    commit({
+    commitChanges({
       entitlement: applyStoreAnswer(
         store.getState().entitlement,
         answer,
@@ -102,7 +102,7 @@ export function createPurchaseActions(
       entitlement?.lastVerifiedAt !== entitlementAtStart?.lastVerifiedAt &&
       !(answer !== 'unreachable' && answer?.active);
     if (answer === 'unreachable' || isStale) {
-      commit({
+      commitChanges({
         entitlement: entitlement && observeTime(entitlement, clock.getTimeMs()),
       });
       await applyAccess();

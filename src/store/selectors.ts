@@ -41,7 +41,7 @@ function listWithheldQuestionIds(session: Session): string[] {
 }
 
 /** The questions of active sessions whose answers the student must not see yet. */
-export function selectRunningQuestionIds(
+export function selectWithheldQuestionIds(
   state: StudyState,
 ): ReadonlySet<string> {
   return new Set(state.activeSessions.flatMap(listWithheldQuestionIds));

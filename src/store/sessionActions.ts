@@ -26,7 +26,7 @@ import { getSessionKey } from './persistence/storageFormat';
 import {
   selectActiveSession,
   selectQuestionProgress,
-  selectRunningQuestionIds,
+  selectWithheldQuestionIds,
 } from './selectors';
 import type { StoreCore } from './storeCore';
 
@@ -35,7 +35,11 @@ export type StartResult =
   | { status: 'conflict'; session: Session }
   | { status: 'empty' };
 
-export function createSessionActions({ store, commit, getNow }: StoreCore) {
+export function createSessionActions({
+  store,
+  commitChanges,
+  getNow,
+}: StoreCore) {
   function requireBank(): Bank {
     const { bank } = store.getState();
     if (bank === null) {
@@ -82,7 +86,7 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
       .filter(session => session.ending === null);
     const lastEndedSession =
       next.ending === null ? state.lastEndedSession : next;
-    commit(
+    commitChanges(
       { ...records, activeSessions, lastEndedSession, today },
       { [getSessionKey(sessionId)]: next },
     );
@@ -94,7 +98,7 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
     return createDrillPlan(request, {
       availableQuestions: excludeQuestions(
         requireBank().questions,
-        selectRunningQuestionIds(state),
+        selectWithheldQuestionIds(state),
       ),
       progress: selectQuestionProgress(state),
       recentByDomain: state.summaries.recentByDomain,
@@ -122,7 +126,7 @@ export function createSessionActions({ store, commit, getNow }: StoreCore) {
     if (conflict !== undefined) {
       return { status: 'conflict', session: conflict };
     }
-    commit({
+    commitChanges({
       activeSessions: [...activeSessions, session],
       summaries: applySessionLifecycle(summaries, session),
     });

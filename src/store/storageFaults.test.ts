@@ -18,7 +18,7 @@ function listQuarantinedValues(phone) {
 }
 
 test('a kill at every write of a full test resumes correctly', async () => {
-  /** Plays on from whatever state `app` is in, answering everything correctly, with one write per step. */
+  /** Continues from the current state of `app`, answering everything correctly, with one write per step. */
   async function playTest(app, onSaved) {
     const [{ id }] = app.getState().activeSessions;
     while (app.getState().activeSessions.length > 0) {

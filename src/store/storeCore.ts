@@ -38,7 +38,7 @@ export interface StoreCore {
   queue: WriteQueue;
   getNow(): LocalInstant;
   /** Applies `changes` and writes the changed records, with `extraRecords`, in one transaction. */
-  commit(
+  commitChanges(
     changes: Partial<StudyState>,
     extraRecords?: Record<string, unknown>,
   ): void;
@@ -82,7 +82,7 @@ export function createStoreCore(services: Services): StoreCore {
     services,
     queue,
     getNow: () => getLocalInstant(services.clock),
-    commit(changes, extraRecords) {
+    commitChanges(changes, extraRecords) {
       const previous = store.getState();
       queue.enqueue(
         serializeRecords({

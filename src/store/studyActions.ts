@@ -7,7 +7,7 @@ import type { StoreCore } from './storeCore';
 export function createStudyActions({
   store,
   queue,
-  commit,
+  commitChanges,
   getNow,
 }: StoreCore) {
   return {
@@ -25,13 +25,13 @@ export function createStudyActions({
             ...day,
             goal: settings.dailyGoal,
           });
-      commit({ settings, activity });
+      commitChanges({ settings, activity });
     },
 
     toggleBookmark(questionId: string): void {
       const { [questionId]: createdAtMs, ...others } =
         store.getState().bookmarks;
-      commit({
+      commitChanges({
         bookmarks:
           createdAtMs === undefined
             ? { ...others, [questionId]: getNow().timeMs }
@@ -40,7 +40,7 @@ export function createStudyActions({
     },
 
     revealQuestion(questionId: string): void {
-      commit({
+      commitChanges({
         revealedQuestions: {
           ...store.getState().revealedQuestions,
           [questionId]: getNow().timeMs,
@@ -55,7 +55,9 @@ export function createStudyActions({
         isKnown,
         getNow().date,
       );
-      commit({ flashcardItems: { ...flashcardItems, [flashcardId]: item } });
+      commitChanges({
+        flashcardItems: { ...flashcardItems, [flashcardId]: item },
+      });
     },
 
     /** Keeps the settings and the entitlement. */

@@ -8,7 +8,7 @@ import {
 } from '../domain/study/activity';
 import { EMPTY_FILTER } from '../domain/study/questionFilter';
 
-import { selectRunningQuestionIds } from './selectors';
+import { selectWithheldQuestionIds } from './selectors';
 
 const TODAY = '2027-03-01';
 let phone;
@@ -288,7 +288,7 @@ describe('drills', () => {
     const sessionId = app.startSession({ type: 'fullTest' });
     const [questionId] = app.getModule(sessionId).questionIds;
     app.finishStage(sessionId);
-    expect(selectRunningQuestionIds(app.getState())).toContain(questionId);
+    expect(selectWithheldQuestionIds(app.getState())).toContain(questionId);
   });
 
   test('a drill never draws a question of the running test', () => {

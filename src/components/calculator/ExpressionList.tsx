@@ -39,9 +39,9 @@ export function ExpressionList({
   const [rowHeights, setRowHeights] = useState<Record<number, number>>({});
   const { activeIndex, focusRequestId } = editor;
 
-  const getRowTop = (rowCount: number) =>
+  const getRowTop = (rowIndex: number) =>
     rows
-      .slice(0, rowCount)
+      .slice(0, rowIndex)
       .reduce((sum, _, index) => sum + (rowHeights[index] ?? 0), 0);
   const scrollOffset =
     activeIndex === null || !listSize

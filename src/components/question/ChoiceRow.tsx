@@ -66,11 +66,11 @@ function describeChoice(
   if (figure !== undefined) {
     return describeFigure(figure, cell => getSpokenText(cell, math));
   }
-  const speakText =
+  const getSpokenLabel =
     question.domain === 'Standard English Conventions'
       ? getSpokenChoiceText
       : getSpokenText;
-  return speakText(question.choices?.[choiceIndex] ?? '', math);
+  return getSpokenLabel(question.choices?.[choiceIndex] ?? '', math);
 }
 
 export const ChoiceRow = memo(function ChoiceRowContent({

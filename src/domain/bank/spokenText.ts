@@ -35,7 +35,7 @@ function namePunctuation(text: string): string {
   });
 }
 
-function speakBlock(
+function convertBlockToSpeech(
   block: MarkupBlock,
   math: MathTable,
   convertText: (text: string) => string,
@@ -70,7 +70,7 @@ export function getSpokenBlockText(
   block: MarkupBlock,
   math: MathTable,
 ): string {
-  return speakBlock(block, math, text => text);
+  return convertBlockToSpeech(block, math, text => text);
 }
 
 /** Returns the screen-reader label of `markup`, which announces blanks and underlines. */
@@ -83,7 +83,7 @@ export function getSpokenText(markup: string, math: MathTable): string {
 /** Like `getSpokenText`, but names each punctuation mark, which screen readers may skip. */
 export function getSpokenChoiceText(markup: string, math: MathTable): string {
   return parseMarkup(markup)
-    .map(block => speakBlock(block, math, namePunctuation))
+    .map(block => convertBlockToSpeech(block, math, namePunctuation))
     .join(' ')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,23 +1,25 @@
 import { compileRows } from './compileRows';
 import { formatResult } from './formatResults';
 
-function compile(expressions: string[], sliderValues = {}) {
+function compileSources(expressions: string[], sliderValues = {}) {
   return compileRows({ expressions, sliderValues, angleUnit: 'radians' });
 }
 
 function getResults(expressions: string[], sliderValues = {}) {
-  return compile(expressions, sliderValues).map(
+  return compileSources(expressions, sliderValues).map(
     ({ expression }) => expression && formatResult(expression),
   );
 }
 
 it('compiles the other rows when one is invalid or blank', () => {
-  const kinds = compile(['x^^2', ' ', 'y=x']).map(row => row.expression?.kind);
+  const kinds = compileSources(['x^^2', ' ', 'y=x']).map(
+    row => row.expression?.kind,
+  );
   expect(kinds).toEqual(['error', undefined, 'function']);
 });
 
 it('gives an unknown constant one slider, under its first row', () => {
-  const rows = compile(['y=x^2+kx+9', 'y=kx+b'], { k: 6 });
+  const rows = compileSources(['y=x^2+kx+9', 'y=kx+b'], { k: 6 });
   expect(rows.map(row => row.sliders)).toEqual([
     [{ letter: 'k', value: 6 }],
     [{ letter: 'b', value: 1 }],
@@ -30,12 +32,12 @@ it('solves an equation at the slider value', () => {
 
 it('replaces the slider with a row that defines the constant', () => {
   const expressions = ['kx=48', 'k=24'];
-  expect(compile(expressions)[0]?.sliders).toEqual([]);
+  expect(compileSources(expressions)[0]?.sliders).toEqual([]);
   expect(getResults(expressions)[0]).toBe('x = 2');
 });
 
 it('solves for the only letter of an equation instead of adding a slider', () => {
-  expect(compile(['3a+5=11'])[0]?.sliders).toEqual([]);
+  expect(compileSources(['3a+5=11'])[0]?.sliders).toEqual([]);
 });
 
 it('evaluates and composes functions that other rows define', () => {
@@ -48,12 +50,17 @@ it('solves a second equation for a defined function', () => {
 });
 
 it('rejects definitions that depend on each other', () => {
-  const kinds = compile(['a=b+1', 'b=a+1']).map(row => row.expression?.kind);
+  const kinds = compileSources(['a=b+1', 'b=a+1']).map(
+    row => row.expression?.kind,
+  );
   expect(kinds).toEqual(['error', 'error']);
 });
 
 it('rejects a composition that expands exponentially', () => {
-  const rows = compile(['f(x)=x+x+x', `${'f('.repeat(40)}x${')'.repeat(40)}`]);
+  const rows = compileSources([
+    'f(x)=x+x+x',
+    `${'f('.repeat(40)}x${')'.repeat(40)}`,
+  ]);
   expect(rows[1]?.expression).toEqual({
     kind: 'error',
     message: 'That’s too complex. Try a simpler version.',

@@ -80,6 +80,7 @@ function compileFunction(tree: ExpressionTree): CompiledExpression {
   return { kind: 'function', evaluateExpression: evaluate, coefficients };
 }
 
+/** Adding 0 converts −0 to 0. */
 function compileValue(tree: ExpressionTree): CompiledExpression {
   return tree.type === 'number'
     ? { kind: 'constant', value: tree.value + 0 }

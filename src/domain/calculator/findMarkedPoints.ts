@@ -52,8 +52,8 @@ function findPolynomialExtrema(coefficients: readonly number[]): Extremum[] {
 
 /** Returns the point of `curve` at `input`. At a domain edge, rounding can leave `input` just outside the domain. */
 function getCurvePoint({ inputAxis, evaluate }: SampledCurve, input: number) {
-  const nudge = 1e-14 * Math.abs(input);
-  const output = [input, input - nudge, input + nudge]
+  const epsilon = 1e-14 * Math.abs(input);
+  const output = [input, input - epsilon, input + epsilon]
     .map(evaluate)
     .find(Number.isFinite);
   return createPoint(inputAxis, input, output ?? NaN);
@@ -104,13 +104,13 @@ function findPerpendicularIntersections(
     );
   }
   const { start, step, values } = first.samples;
-  const evaluateGap = (input: number) =>
+  const evaluateResidual = (input: number) =>
     addWithCancellation(second.evaluate(first.evaluate(input)), -input);
-  return findSampledRoots(evaluateGap, {
+  return findSampledRoots(evaluateResidual, {
     start,
     step,
     values: values.map((_, index) =>
-      evaluateOrNaN(evaluateGap, start + index * step),
+      evaluateOrNaN(evaluateResidual, start + index * step),
     ),
   });
 }

@@ -32,6 +32,7 @@ export function sampleFunction(
   const values: number[] = [];
   for (let index = 0; index <= intervalCount + 1; index++) {
     const value = evaluate(start + index * step);
+    // evaluateOrNaN, inlined to save one call per sample.
     values[index] = value + (value - value);
   }
   return { start, step, values };

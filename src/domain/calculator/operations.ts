@@ -9,7 +9,7 @@ import {
 const SQUARED_ANGLE_ERROR = 1e-31;
 const MAX_EXPONENT_DENOMINATOR = 999;
 
-// These three are exact at multiples of π/2, where Math.sin(Math.PI) is 1.2e-16.
+// computeSine, computeCosine and computeTangent are exact at multiples of π/2, where Math.sin(Math.PI) is 1.2e-16.
 function computeSine(angle: number): number {
   const value = Math.sin(angle);
   return value * value < angle * angle * SQUARED_ANGLE_ERROR ? 0 : value;

@@ -22,7 +22,7 @@ test('a form never taken comes first, even with seen questions', () => {
   );
 });
 
-test('among forms never taken, the one with the fewest seen questions wins', () => {
+test('among forms never taken, the one with the fewest seen questions is selected', () => {
   expect(selectFormId({}, ['first-question'])).toBe('second');
 });
 
@@ -32,6 +32,6 @@ test('a form that shares a question with an active session comes last', () => {
   ).toBe('third');
 });
 
-test('when all were taken, the least recent wins', () => {
+test('when all were taken, the least recent is selected', () => {
   expect(selectFormId({ first: 30, second: 10, third: 20 })).toBe('second');
 });

@@ -25,7 +25,7 @@ export type DrillRequest =
   | { kind: 'similar' | 'single'; question: Question };
 
 export interface DrillContext {
-  /** The bank without the questions of running sessions. */
+  /** The bank without the questions that active sessions withhold. */
   availableQuestions: readonly Question[];
   progress: QuestionProgress;
   recentByDomain: Summaries['recentByDomain'];

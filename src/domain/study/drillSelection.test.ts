@@ -28,7 +28,7 @@ test('seen and revealed questions are drawn last', () => {
   expect(drawIds(2)).toEqual(['inForm', 'outsideForms']);
 });
 
-test('a count above the supply draws each question once', () => {
+test('a count above the candidate count draws each question once', () => {
   expect(drawIds(10)).toHaveLength(4);
 });
 

@@ -3,7 +3,7 @@ import { groupItems } from '../collections';
 import { sampleItems, type RandomSource } from '../random';
 import { isQuestionSeen, type QuestionProgress } from './questionFilter';
 
-/** Unseen questions outside the test forms come first, so that practice does not spoil a test. */
+/** Unseen questions outside the test forms come first, so that practice does not expose test questions. */
 const DRAW_ORDER = ['unseenOutsideForms', 'unseenInForm', 'seen'] as const;
 
 function getDrawGroup(

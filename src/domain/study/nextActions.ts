@@ -12,7 +12,7 @@ export type NextAction =
 const MAX_ACTION_COUNT = 3;
 const TEST_INTERVAL_DAYS = 7;
 
-/** The most useful things to do now, best first. */
+/** Returns up to MAX_ACTION_COUNT suggestions in priority order. */
 export function suggestNextActions(input: {
   summaries: Pick<Summaries, 'recentByDomain' | 'testScores'>;
   dueQuestionCount: number;

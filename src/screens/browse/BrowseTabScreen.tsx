@@ -113,12 +113,12 @@ export function BrowseTabScreen() {
     [navigation, results],
   );
   const closeSheet = () => setIsSheetOpen(false);
-  const clearAll = () => {
+  const clearSearchAndFilter = () => {
     setQuery('');
     setFilter(EMPTY_FILTER);
   };
-  const resultCount = formatCount(results.length, 'question');
-  useChangeAnnouncement(resultCount);
+  const resultCountText = formatCount(results.length, 'question');
+  useChangeAnnouncement(resultCountText);
   const emptyHelp =
     deferredQuery.trim().length > MAX_QUERY_LENGTH
       ? `A search can have up to ${MAX_QUERY_LENGTH} characters.`
@@ -140,8 +140,8 @@ export function BrowseTabScreen() {
           maxScale={1.5}
         >
           {search.isCorrected && results.length > 0
-            ? `${resultCount} for “${search.words.join(' ')}”`
-            : resultCount}
+            ? `${resultCountText} for “${search.words.join(' ')}”`
+            : resultCountText}
         </AppText>
       </View>
       <PageList
@@ -164,7 +164,10 @@ export function BrowseTabScreen() {
             icon={SearchX}
             title="No questions match."
             message={emptyHelp}
-            action={{ label: 'Clear search and filters', onPress: clearAll }}
+            action={{
+              label: 'Clear search and filters',
+              onPress: clearSearchAndFilter,
+            }}
           />
         }
         bottomPadding={contentInset}
@@ -182,7 +185,7 @@ export function BrowseTabScreen() {
                   onPress={() => setFilter(EMPTY_FILTER)}
                 />
                 <Button
-                  label={`Show ${resultCount}`}
+                  label={`Show ${resultCountText}`}
                   onPress={closeSheet}
                   style={layout.fill}
                 />

@@ -96,9 +96,9 @@ export function PlanChooser({
   const [message, setMessage] = useState<string | null>(null);
   const isPurchaseInFlight = useRef(false);
   useChangeAnnouncement(message);
-  const { restore, isRestoring } = useRestoreAction(setMessage);
+  const { startRestore, isRestoring } = useRestoreAction(setMessage);
 
-  async function purchase(planId: PlanId) {
+  async function startPurchase(planId: PlanId) {
     // Two presses can arrive before the button renders as busy.
     if (isPurchaseInFlight.current) {
       return;
@@ -136,7 +136,7 @@ export function PlanChooser({
           plans={result.value}
           currentPlanId={currentPlanId}
           isPurchasing={purchaseStatus === 'purchasing'}
-          onPurchase={purchase}
+          onPurchase={startPurchase}
         />
       )}
       {message !== null && (
@@ -151,7 +151,7 @@ export function PlanChooser({
           variant="text"
           isBusy={isRestoring}
           isDisabled={purchaseStatus === 'purchasing'}
-          onPress={restore}
+          onPress={startRestore}
         />
         <Button
           label="Terms"

@@ -13,13 +13,13 @@ interface CheckVerdictProps {
 export function CheckVerdict({ isCorrect, onAppear }: CheckVerdictProps) {
   const hasAppeared = useRef(false);
   const title = isCorrect ? 'Correct' : 'Not quite';
-  const isFresh = onAppear !== undefined;
+  const isNewlyChecked = onAppear !== undefined;
 
   useEffect(() => {
-    if (isFresh) {
+    if (isNewlyChecked) {
       AccessibilityInfo.announceForAccessibility(title);
     }
-  }, [isFresh, title]);
+  }, [isNewlyChecked, title]);
 
   function handleLayout(event: LayoutChangeEvent) {
     if (!hasAppeared.current) {

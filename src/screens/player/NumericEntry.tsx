@@ -40,16 +40,16 @@ export function NumericEntry({
   const styles = useStyles();
   const colors = useThemeColors();
   const { fontSize } = useTextMetrics('title', 1.2);
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const [lengthError, setLengthError] = useState<string | null>(null);
   const isUnfinished = UNFINISHED_ENTRY_PATTERN.test(entry);
-  const error = refusal ?? (isUnfinished ? null : findEntryError(entry));
+  const error = lengthError ?? (isUnfinished ? null : findEntryError(entry));
 
   useChangeAnnouncement(error ?? entry);
 
   function changeEntry(nextEntry: string) {
-    const isRefused = isEntryTooLong(nextEntry);
-    setRefusal(isRefused ? findEntryError(nextEntry) : null);
-    if (!isRefused) {
+    const isTooLong = isEntryTooLong(nextEntry);
+    setLengthError(isTooLong ? findEntryError(nextEntry) : null);
+    if (!isTooLong) {
       onChange(nextEntry);
     }
   }

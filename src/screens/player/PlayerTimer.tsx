@@ -22,19 +22,19 @@ export function PlayerTimer() {
   const remainingMs = useRemainingMs(useStage().sessionId);
   const [isHidden, setIsHidden] = useState(false);
   const [hasWarned, setHasWarned] = useState(false);
-  const isRunningOut = remainingMs <= WARNING_MINUTES * MINUTE_MS;
+  const isInWarningPeriod = remainingMs <= WARNING_MINUTES * MINUTE_MS;
 
   useEffect(() => {
-    if (isRunningOut && !hasWarned && remainingMs > 0) {
+    if (isInWarningPeriod && !hasWarned && remainingMs > 0) {
       setHasWarned(true);
       setIsHidden(false);
       showToast(
         `${formatCount(Math.ceil(remainingMs / MINUTE_MS), 'minute')} left`,
       );
     }
-  }, [isRunningOut, hasWarned, remainingMs, showToast]);
+  }, [isInWarningPeriod, hasWarned, remainingMs, showToast]);
 
-  const color = isRunningOut ? 'error' : 'text';
+  const color = isInWarningPeriod ? 'error' : 'text';
   return (
     <View style={styles.touchArea}>
       <View
@@ -43,7 +43,7 @@ export function PlayerTimer() {
         aria-label={
           isHidden ? undefined : `${formatCountdown(remainingMs)} left`
         }
-        style={[styles.pill, isRunningOut && styles.warning]}
+        style={[styles.pill, isInWarningPeriod && styles.warning]}
       >
         {isHidden ? (
           <Icon icon={Timer} color={color} />

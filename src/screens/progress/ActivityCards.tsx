@@ -26,6 +26,11 @@ import { SPACING } from '../../theme/tokens';
 const CALENDAR_WEEK_COUNT = 5;
 const GOAL_HISTORY_DAY_COUNT = 10;
 const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
+const DAY_TEXT_COLORS = {
+  goalMet: 'onAccent',
+  practiced: 'text',
+  idle: 'textMuted',
+} as const;
 const DAY_LEGEND = [
   { status: 'goalMet', label: 'Goal met' },
   { status: 'practiced', label: 'Practiced' },
@@ -101,15 +106,7 @@ export function StreakCard() {
                 <AppText
                   variant="footnote"
                   maxScale={1.3}
-                  color={
-                    (
-                      {
-                        goalMet: 'onAccent',
-                        practiced: 'text',
-                        idle: 'textMuted',
-                      } as const
-                    )[status]
-                  }
+                  color={DAY_TEXT_COLORS[status]}
                 >
                   {getDayOfMonth(date)}
                 </AppText>

@@ -28,7 +28,7 @@ import {
   useStudyActions,
   useStudyState,
 } from '../../hooks/useStudyStore';
-import { selectRunningQuestionIds } from '../../store/selectors';
+import { selectWithheldQuestionIds } from '../../store/selectors';
 import { layout } from '../../theme/layout';
 import { ReviewedQuestion, type AnswerVisibility } from './ReviewedQuestion';
 
@@ -95,11 +95,11 @@ export function QuestionPager({
       candidate => candidate.questionId === questionId,
     );
   const isSeen = isQuestionSeen(useQuestionProgress(), questionId);
-  const isRunning = useStudyState(state =>
-    selectRunningQuestionIds(state).has(questionId),
+  const isWithheld = useStudyState(state =>
+    selectWithheldQuestionIds(state).has(questionId),
   );
   const openVisibility = isSeen || item !== undefined ? 'shown' : 'hidden';
-  const visibility = isRunning ? 'withheld' : openVisibility;
+  const visibility = isWithheld ? 'withheld' : openVisibility;
   const isMath = question?.section === 'MATH';
   const isLast = index === questionIds.length - 1;
 
@@ -120,7 +120,7 @@ export function QuestionPager({
           isDisabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
-        {question && !isRunning && (
+        {question && !isWithheld && (
           <PracticeButton question={question} visibility={visibility} />
         )}
         {session ? (

@@ -29,7 +29,7 @@ export function PlanRows() {
   const navigation = useRootNavigation();
   const { billing, clock } = useServices();
   const { showToast } = useFeedback();
-  const { restore, isRestoring } = useRestoreAction(showToast);
+  const { startRestore, isRestoring } = useRestoreAction(showToast);
   const entitlement = useStudyState(state => state.entitlement);
   const isLifetime = entitlement?.plan === 'lifetime';
   const manageSubscription = () =>
@@ -65,7 +65,7 @@ export function PlanRows() {
         icon={RotateCcw}
         title="Restore purchases"
         subtitle={isRestoring ? 'Checking with the store…' : undefined}
-        onPress={restore}
+        onPress={startRestore}
       />
     </RowCard>
   );

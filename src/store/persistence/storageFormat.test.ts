@@ -21,7 +21,7 @@ function openFixture() {
 }
 
 describe('the fixture of storage format 1', () => {
-  test('opens whole', async () => {
+  test('loads without data loss', async () => {
     const { storage, reader } = openFixture();
     expect(await loadStoredData(storage, reader)).toEqual({
       status: 'loaded',
@@ -36,7 +36,7 @@ describe('the fixture of storage format 1', () => {
     expect(reader.getDamagedKeys()).toEqual([]);
   });
 
-  test('has sessions that open whole', async () => {
+  test('has sessions that load without data loss', async () => {
     const sessions = await openFixture().reader.readRecords(
       SESSION_KEYS,
       sessionSchema,
