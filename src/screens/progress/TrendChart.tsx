@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import Svg, {
+  Circle,
+  G,
+  Line,
+  Path,
+  Rect,
+  Text as SvgText,
+} from 'react-native-svg';
 import type { LocalDate } from '../../domain/calendar';
 import { formatLocalDate } from '../../domain/format';
 import { useThemeColors } from '../../theme/appearance';
@@ -64,6 +71,7 @@ export function TrendChart({
     index,
     x: getX(index),
     y: getY(point.score),
+    labelY: (isDense ? PLOT_TOP : getY(point.score)) - 11,
   }));
   const labelFont = {
     fontFamily: FONTS.semiBold,
@@ -124,7 +132,7 @@ export function TrendChart({
             ))}
           {plottedPoints
             .filter(({ index }) => isLabelled(index))
-            .map(({ index, x, y, score, date }) => (
+            .map(({ index, x, y, labelY, score, date }) => (
               <G key={index}>
                 {isDense && (
                   <Line
@@ -135,12 +143,16 @@ export function TrendChart({
                     stroke={colors.border}
                   />
                 )}
-                <SvgText
-                  {...labelFont}
-                  x={x}
-                  y={(isDense ? PLOT_TOP : y) - 10}
-                  fill={colors.text}
-                >
+                {/* The backing keeps the score legible where a line passes behind it. */}
+                <Rect
+                  x={x - 16}
+                  y={labelY - 10}
+                  width={32}
+                  height={13}
+                  rx={4}
+                  fill={colors.surface}
+                />
+                <SvgText {...labelFont} x={x} y={labelY} fill={colors.text}>
                   {score}
                 </SvgText>
                 <SvgText

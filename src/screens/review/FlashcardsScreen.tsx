@@ -1,6 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -111,13 +109,13 @@ function FlashcardRound({
       <Button
         label="Don’t know"
         variant="secondary"
-        icon={X}
+
         onPress={() => gradeCard(false)}
         style={layout.fill}
       />
       <Button
         label="Know"
-        icon={Check}
+
         onPress={() => gradeCard(true)}
         style={layout.fill}
       />
