@@ -12,7 +12,9 @@ async function listSeriousViolations(app) {
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html.slice(0, 120)}`),
+    );
 }
 
 for (const [index, tour] of ALL_TOURS.entries()) {

@@ -108,6 +108,8 @@ export const TEST_TOURS: Tour[] = [
       await capture('calculator');
       await app.tap('Expand calculator');
       await capture('calculator-expanded');
+      await app.tap(/^more/i);
+      await capture('calculator-functions');
       await app.findRole('textbox', 'Expression 2').fill('y ≥ kx + 2');
       await app.page.keyboard.press('Enter');
       await app.findRole('textbox', 'Expression 3').fill('x^^2');

@@ -10,6 +10,7 @@ export interface KeyDefinition extends Omit<KeypadKeyProps, 'onPress'> {
   action: EditCommand | { type: 'openPage'; pageName: KeypadPageName };
 }
 
+/** `spokenLabel` must contain any letters or digits of `label`, so that voice control can name the key. */
 function createKey(
   label: string,
   spokenLabel: string = label,
@@ -44,7 +45,7 @@ export const COMMA_KEY = createKey(',', 'Comma', {
   type: 'insert',
   text: ', ',
 });
-const NUMBERS_KEY = createPageKey('123', 'Number keys', 'numbers');
+const NUMBERS_KEY = createPageKey('123', '123, number keys', 'numbers');
 const DELETE_KEY = {
   ...createKey('Backspace', undefined, { type: 'delete' }),
   icon: Delete,
@@ -67,7 +68,7 @@ export const KEYPAD_PAGES: Record<KeypadPageName, KeyDefinition[][]> = {
     ],
     [
       createKey('π', 'Pi'),
-      createKey('|a|', 'Absolute value', {
+      createKey('|a|', 'Absolute value of a', {
         type: 'insert',
         text: '|',
         closingText: '|',
@@ -94,22 +95,22 @@ export const KEYPAD_PAGES: Record<KeypadPageName, KeyDefinition[][]> = {
   ],
   functions: [
     [
-      createCallKey('sin', 'Sine'),
-      createCallKey('cos', 'Cosine'),
-      createCallKey('tan', 'Tangent'),
-      createCallKey('ln', 'Natural log'),
+      createCallKey('sin', 'Sine, sin'),
+      createCallKey('cos', 'Cosine, cos'),
+      createCallKey('tan', 'Tangent, tan'),
+      createCallKey('ln', 'Natural log, ln'),
       createCallKey('log', 'Log base 10'),
-      createKey('a²', 'Squared', { type: 'insert', text: '²' }),
-      createKey('ⁿ√', 'Nth root', {
+      createKey('a²', 'Squared, a²', { type: 'insert', text: '²' }),
+      createKey('ⁿ√', 'Nth root, ⁿ√', {
         type: 'insert',
         text: 'nthroot(',
         closingText: ', 3)',
       }),
     ],
     [
-      createCallKey('arcsin', 'Inverse sine'),
-      createCallKey('arccos', 'Inverse cosine'),
-      createCallKey('arctan', 'Inverse tangent'),
+      createCallKey('arcsin', 'Inverse sine, arcsin'),
+      createCallKey('arccos', 'Inverse cosine, arccos'),
+      createCallKey('arctan', 'Inverse tangent, arctan'),
       createCallKey('mean', 'Mean'),
       createCallKey('median', 'Median'),
     ],
@@ -126,7 +127,7 @@ export const KEYPAD_PAGES: Record<KeypadPageName, KeyDefinition[][]> = {
       NUMBERS_KEY,
       ...createKeys('abkf'),
       DELETE_KEY,
-      createPageKey('abc', 'Letter keys', 'letters'),
+      createPageKey('abc', 'abc, letter keys', 'letters'),
     ],
   ],
   letters: [
