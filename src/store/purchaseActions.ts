@@ -98,10 +98,9 @@ export function createPurchaseActions(
     );
     const { entitlement } = store.getState();
     // A purchase that completed during the request is newer than its answer.
-    const isStale =
-      entitlement?.lastVerifiedAt !== entitlementAtStart?.lastVerifiedAt &&
-      !(answer !== 'unreachable' && answer?.active);
-    if (answer === 'unreachable' || isStale) {
+    const isVerifiedMeanwhile =
+      entitlement?.lastVerifiedAt !== entitlementAtStart?.lastVerifiedAt;
+    if (answer === 'unreachable' || (isVerifiedMeanwhile && !answer?.active)) {
       commitChanges({
         entitlement: entitlement && observeTime(entitlement, clock.getTimeMs()),
       });
